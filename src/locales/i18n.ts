@@ -1,5 +1,3 @@
-import "dayjs/locale/fr";
-
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";

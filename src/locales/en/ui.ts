@@ -1,6 +1,7 @@
 export const ui = {
   loading: "Loading…",
   clearSearch: "Clear the search",
+  dismiss: "Dismiss",
   choose: "Choose…",
   pinLength: "Enter {{min}} to {{max}} digits.",
   error: {

@@ -4,6 +4,7 @@ import type { Translation } from "../translation";
 export const ui: Translation<typeof english> = {
   loading: "Chargement…",
   clearSearch: "Effacer la recherche",
+  dismiss: "Fermer la fenêtre",
   choose: "Choisir…",
   pinLength: "Saisissez {{min}} à {{max}} chiffres.",
   error: {

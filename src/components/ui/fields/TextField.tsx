@@ -1,0 +1,100 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from "react";
+import { TextInput, View, type TextInputProps } from "react-native";
+
+import { colors } from "@/theme";
+
+import { Icon, type IconComponent } from "../display/Icon";
+import { joinClasses } from "../joinClasses";
+import { Text, type TextAlign } from "../text/Text";
+import { Field, type FieldProps } from "./Field";
+
+const HEIGHT_CLASSES = { sm: "min-h-touch py-0", md: "min-h-control py-0" };
+
+export interface TextFieldProps
+  extends FieldProps, Omit<TextInputProps, "onChange" | "onChangeText" | "style"> {
+  value: string;
+  onChange: (value: string) => void;
+  icon?: IconComponent;
+  /** A unit after the text, such as a currency. */
+  suffix?: string;
+  right?: ReactNode;
+  size?: keyof typeof HEIGHT_CLASSES;
+  align?: TextAlign;
+  ref?: Ref<TextInput>;
+}
+
+function getBorderColorClass(hasError: boolean, isFocused: boolean): string {
+  if (hasError) return "border-danger";
+  return isFocused ? "border-accent" : "border-outline";
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  className,
+  onChange,
+  icon,
+  suffix,
+  right,
+  size = "md",
+  align = "left",
+  multiline,
+  editable = true,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  const hasError = Boolean(error);
+
+  return (
+    <Field label={label} hideLabel={hideLabel} error={error} hint={hint} className={className}>
+      <View className={joinClasses("flex-row items-center gap-2.5 pl-3.5", !right && "pr-3.5")}>
+        {/* The border is a separate layer, so its width can change without moving the text. */}
+        <View
+          className={joinClasses(
+            "absolute inset-0 -z-10 rounded-card",
+            isFocused ? "border-2" : "border",
+            getBorderColorClass(hasError, isFocused),
+            editable ? "bg-white" : "bg-panel",
+          )}
+        />
+        {icon && <Icon icon={icon} />}
+        <TextInput
+          aria-label={label}
+          aria-invalid={hasError}
+          accessibilityHint={error ?? hint}
+          multiline={multiline}
+          editable={editable}
+          placeholderTextColor={colors.muted}
+          cursorColor={colors.accent}
+          textAlignVertical={multiline ? "top" : "center"}
+          onChangeText={onChange}
+          onFocus={(event) => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          // No line height: iOS misaligns a single-line input that has one.
+          className={joinClasses(
+            "min-w-0 flex-1 px-0 font-medium text-[16px] text-ink web:outline-none",
+            multiline ? "min-h-24 py-3.5" : HEIGHT_CLASSES[size],
+          )}
+          style={{ textAlign: align }}
+          {...inputProps}
+        />
+        {suffix ? (
+          <Text variant="label" tone="muted">
+            {suffix}
+          </Text>
+        ) : null}
+        {right}
+      </View>
+    </Field>
+  );
+}
