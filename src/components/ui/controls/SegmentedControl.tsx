@@ -43,7 +43,7 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
             // The border insets the fill while the touch target keeps its full height.
             className={joinClasses(
-              "min-h-touch grow items-center justify-center rounded-[9px] border-[3px] border-panel px-px active:opacity-70",
+              "min-h-touch grow items-center justify-center rounded-card border-2 border-panel px-0.5 active:opacity-70",
               options.length <= 3 ? "min-w-[28%]" : "min-w-touch",
               isSelected && "bg-accent",
             )}

@@ -4,6 +4,7 @@ import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ConfirmDialog } from "./ConfirmDialog";
+import { useBrowserBackInterception } from "./useBrowserBackInterception";
 
 /**
  * Asks for confirmation before a stack screen is removed while `dirty` is true. A blocked
@@ -17,6 +18,7 @@ export function DiscardGuard({ dirty }: { dirty: boolean }): ReactElement {
   const isBlocking = dirty && !isDiscardConfirmed;
 
   usePreventRemove(isBlocking, ({ data }) => setBlockedAction(data.action));
+  useBrowserBackInterception(isBlocking);
 
   useEffect(() => {
     if (blockedAction && !isBlocking) navigation.dispatch(blockedAction);

@@ -30,7 +30,7 @@ function renderToast(
     <View
       role="alert"
       className={joinClasses(
-        "pointer-events-none mx-gutter min-h-touch max-w-md flex-row items-center gap-2.5 rounded-card px-card py-2.5",
+        "pointer-events-none min-h-control w-[95%] max-w-md flex-row items-center gap-2.5 rounded-card px-card py-2.5",
         TOAST_TYPES[type].className,
       )}
     >

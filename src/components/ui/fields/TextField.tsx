@@ -8,7 +8,7 @@ import { joinClasses } from "../joinClasses";
 import { Text, type TextAlign } from "../text/Text";
 import { Field, type FieldProps } from "./Field";
 
-const HEIGHT_CLASSES = { sm: "min-h-touch py-0", md: "min-h-control py-0" };
+const HEIGHT_CLASSES = { sm: "min-h-touch py-0", md: "min-h-12 py-0" };
 
 export interface TextFieldProps
   extends FieldProps, Omit<TextInputProps, "onChange" | "onChangeText" | "style"> {
@@ -51,16 +51,15 @@ export function TextField({
 
   return (
     <Field label={label} hideLabel={hideLabel} error={error} hint={hint} className={className}>
-      <View className={joinClasses("flex-row items-center gap-2.5 pl-3.5", !right && "pr-3.5")}>
-        {/* The border is a separate layer, so its width can change without moving the text. */}
-        <View
-          className={joinClasses(
-            "absolute inset-0 -z-10 rounded-card",
-            isFocused ? "border-2" : "border",
-            getBorderColorClass(hasError, isFocused),
-            editable ? "bg-white" : "bg-panel",
-          )}
-        />
+      <View
+        className={joinClasses(
+          "flex-row items-center gap-2.5 rounded-card",
+          // The padding offsets the wider border, so the text does not move on focus.
+          isFocused ? "border-2 px-3" : "border px-[13px] py-px",
+          getBorderColorClass(hasError, isFocused),
+          editable ? "bg-white" : "bg-panel",
+        )}
+      >
         {icon && <Icon icon={icon} />}
         <TextInput
           aria-label={label}
@@ -84,6 +83,7 @@ export function TextField({
           className={joinClasses(
             "min-w-0 flex-1 px-0 font-medium text-[16px] text-ink web:outline-none",
             multiline ? "min-h-24 py-3.5" : HEIGHT_CLASSES[size],
+            inputProps.secureTextEntry && "tracking-[8px]",
           )}
           style={{ textAlign: align }}
           {...inputProps}
@@ -93,7 +93,7 @@ export function TextField({
             {suffix}
           </Text>
         ) : null}
-        {right}
+        {right ? <View className="-mr-3">{right}</View> : null}
       </View>
     </Field>
   );

@@ -51,6 +51,7 @@ export function Screen({
         className={joinClasses(
           columnClass,
           padded && "gap-2.5 px-gutter",
+          padded && title === undefined && "pt-gutter",
           scroll ? "grow pb-gutter" : "flex-1",
         )}
       >

@@ -1,5 +1,7 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
 import type { Edge } from "react-native-safe-area-context";
 
 import { colors } from "@/theme";
@@ -12,6 +14,12 @@ import { hasTab, type TabListProps } from "./tabs";
 interface TabNavigatorProps extends Pick<TabListProps, "tabs" | "action"> {
   /** Replaces the bottom pill with a side rail in a wide layout. */
   railWhenWide?: boolean;
+}
+
+/** On the web an inactive tab stays behind the active one, where the Tab key would reach it. */
+function TabScene({ children }: { children: ReactNode }): ReactElement {
+  const isFocused = useIsFocused();
+  return <View className={isFocused ? "flex-1" : "flex-1 web:invisible"}>{children}</View>;
 }
 
 /** The navigator of a tabs `_layout`. A route that is not listed in `tabs` hides the pill. */
@@ -36,7 +44,9 @@ export function TabNavigator({
         sceneStyle: { backgroundColor: colors.white },
       }}
       screenLayout={({ route, children }) => (
-        <ConsumedInsets edge={getTabBarEdge(route.name)}>{children}</ConsumedInsets>
+        <ConsumedInsets edge={getTabBarEdge(route.name)}>
+          <TabScene>{children}</TabScene>
+        </ConsumedInsets>
       )}
       tabBar={({ state, navigation }) => (
         <TabBar

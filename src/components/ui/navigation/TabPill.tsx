@@ -45,7 +45,8 @@ function PillTab({ tab, isActive, maxActiveWidth, onPress }: PillTabProps): Reac
         <Text
           variant={isLabelOnly ? "caption" : "label"}
           weight="semibold"
-          numberOfLines={1}
+          align="center"
+          numberOfLines={tab.label.includes(" ") ? 2 : 1}
           adjustsFontSizeToFit
           className="shrink"
         >
