@@ -57,7 +57,7 @@ export function LargeNumberField({
           inputMode={inputMode}
           allowFontScaling={false}
           placeholder="0"
-          placeholderTextColor={colors.outline}
+          placeholderTextColor={colors.muted}
           cursorColor={colors.accent}
           {...inputProps}
           value={text}
@@ -67,7 +67,7 @@ export function LargeNumberField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="h-control w-full p-0 font-bold text-ink web:outline-none"
+          className="h-control w-full p-0 font-bold text-ink web:outline-none web:placeholder:text-muted"
           style={[textStyles.tabular, { fontSize, textAlign: "center" }]}
         />
         {suffix ? (
