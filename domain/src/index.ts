@@ -41,3 +41,6 @@ export * from "./views/session";
 export * from "./views/stock";
 export * from "./views/warnings";
 export * from "./write-time";
+export * from "./user-rules";
+export * from "./ledger/trim";
+export * from "./execution/change-events";

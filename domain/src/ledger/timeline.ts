@@ -26,7 +26,7 @@ export function buildTimeline(ledger: Ledger): Timeline {
   for (const session of sessions) {
     const gapBefore = gaps.find((gap) => gap.next === session);
     const gapAfter = gaps.find((gap) => gap.previous === session) ?? null;
-    if (gapBefore && (gapAfter || session.cutOffAt === null)) {
+    if (gapBefore && (gapAfter || ledger.includesLatestSession)) {
       spans.push(buildSpan(ledger, movements, session, { gapBefore, gapAfter }));
     }
   }

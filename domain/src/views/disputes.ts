@@ -1,4 +1,4 @@
-import { requireFound } from "../errors";
+import { indexBy } from "../collections";
 import { getMissingQty } from "../ledger/gap";
 import { buildPriceSchedule, getSessionPrice, splitByPrice, sumTiers } from "../ledger/pricing";
 import { fillRunningFigures } from "../ledger/steps";
@@ -37,12 +37,15 @@ function computeCost(
   return computeExpected(change.toQty) - computeExpected(change.fromQty);
 }
 
+/** The disputes across `gap`, in shelf order. */
 export function buildDisputeViews(timeline: Timeline, gap: Gap | null): DisputeView[] {
   if (!gap?.previous || !gap.next) return [];
   const { previous, next } = gap;
-  return gap.disputes.map((dispute) => {
-    const { productId, outgoingQty, incomingQty } = dispute;
-    const product = requireFound(timeline.productsById.get(productId), `Product ${productId}`);
+  const disputesByProduct = indexBy(gap.disputes, (dispute) => dispute.productId);
+  return timeline.ledger.products.flatMap((product) => {
+    const dispute = disputesByProduct.get(product.id);
+    if (!dispute) return [];
+    const { outgoingQty, incomingQty } = dispute;
     const missingQty = getMissingQty(dispute);
     return {
       ...dispute,
