@@ -1,0 +1,96 @@
+import {
+  CLEARED_PIN_LOCK,
+  countWrongPin,
+  createPinError,
+  DomainError,
+  getActiveLockEnd,
+  type Account,
+} from "@fournil/domain";
+import { hash, verify } from "@node-rs/argon2";
+import { and, eq, type SQL } from "drizzle-orm";
+import type { AuditChange } from "../audit/entries";
+import type { Database, Transaction } from "../db/connection";
+import { recordChange } from "../db/record-change";
+import { users } from "../db/schema";
+import type { Caller, Origin } from "../http/add-route";
+import { accountColumns } from "../users/queries";
+
+/** Salted Argon2id with the library's defaults, which are OWASP's: 19 MiB and 2 passes. */
+export function hashPin(pin: string): Promise<string> {
+  return hash(pin);
+}
+
+/** Returns the refusal instead of throwing it, because a wrong attempt must be committed. */
+async function attemptPin(
+  transaction: Transaction,
+  userFilter: SQL,
+  pin: string,
+  origin: Origin,
+): Promise<Account | DomainError> {
+  const { pinHash, failedAttempts, lockedUntil } = users;
+  // The row lock makes concurrent attempts take turns, so none gets past the counter.
+  const [user] = await transaction
+    .select({ account: accountColumns, pinHash, failedAttempts, lockedUntil })
+    .from(users)
+    .where(and(userFilter, eq(users.active, true)))
+    .for("no key update");
+  if (!user) {
+    // Hashing keeps an unknown username as slow as a wrong PIN.
+    await hashPin(pin);
+    await recordChange(transaction, origin, {
+      audit: [{ action: "wrong_pin_entered" }],
+      events: [],
+    });
+    return createPinError(null);
+  }
+
+  const activeLockEnd = getActiveLockEnd(user, origin.now);
+  if (activeLockEnd) return createPinError(activeLockEnd);
+  if (await verify(user.pinHash, pin)) {
+    if (user.failedAttempts > 0)
+      await transaction.update(users).set(CLEARED_PIN_LOCK).where(userFilter);
+    return user.account;
+  }
+
+  const lock = countWrongPin(user, origin.now);
+  await transaction.update(users).set(lock).where(userFilter);
+  const entityId = user.account.id;
+  const audit: AuditChange[] = [{ action: "wrong_pin_entered", entityId }];
+  if (lock.lockedUntil)
+    audit.push({ action: "account_locked", entityId, after: { lockedUntil: lock.lockedUntil } });
+  await recordChange(
+    transaction,
+    { actor: user.account, ...origin },
+    { audit, events: [{ topic: "admin" }] },
+  );
+  return createPinError(lock.lockedUntil);
+}
+
+/** Checks a PIN against the one counter of attempts that every PIN prompt shares. */
+export async function verifyPin(
+  database: Database,
+  user: { id: string } | { username: string },
+  pin: string,
+  origin: Origin,
+): Promise<Account> {
+  const userFilter = "id" in user ? eq(users.id, user.id) : eq(users.username, user.username);
+  const result = await database.transaction((transaction) =>
+    attemptPin(transaction, userFilter, pin, origin),
+  );
+  if (result instanceof DomainError) throw result;
+  return result;
+}
+
+/** Asks the signed-in administrator for their PIN again before a sensitive step. */
+export async function requireAdminPin(
+  database: Database,
+  caller: Caller,
+  adminPin: string | undefined,
+): Promise<void> {
+  if (adminPin === undefined) {
+    throw new DomainError("pin_required", "adminPin, the caller's PIN, is required", {
+      field: "adminPin",
+    });
+  }
+  await verifyPin(database, caller.actor, adminPin, caller);
+}

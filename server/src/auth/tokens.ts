@@ -1,0 +1,71 @@
+import { createHash, randomBytes } from "node:crypto";
+import {
+  addMilliseconds,
+  MILLISECONDS_PER_DAY,
+  type Account,
+  type SignInResponse,
+} from "@fournil/domain";
+import { and, eq, gt, lte, ne, sql } from "drizzle-orm";
+import type { Database, Queryable } from "../db/connection";
+import { tokens, users } from "../db/schema";
+import { accountColumns } from "../users/queries";
+
+const TOKEN_LIFETIME_MS = 14 * MILLISECONDS_PER_DAY;
+
+export type Credentials = { actor: Account; tokenHash: string; expiresAt: string };
+export type TokenVerifier = (token: string, now: string) => Promise<Credentials | null>;
+
+function hashToken(token: string): string {
+  return createHash("sha256").update(token).digest("base64");
+}
+
+export function createTokenVerifier(database: Database): TokenVerifier {
+  const query = database
+    .select({ actor: accountColumns, tokenHash: tokens.tokenHash, expiresAt: tokens.expiresAt })
+    .from(tokens)
+    .innerJoin(users, and(eq(users.id, tokens.userId), eq(users.active, true)))
+    .where(
+      and(
+        eq(tokens.tokenHash, sql.placeholder("tokenHash")),
+        gt(tokens.expiresAt, sql.placeholder("now")),
+      ),
+    )
+    .prepare("verify_token");
+  return async (token, now) => {
+    const [credentials] = await query.execute({ tokenHash: hashToken(token), now });
+    return credentials ?? null;
+  };
+}
+
+export async function issueToken(
+  database: Queryable,
+  user: Account,
+  now: string,
+): Promise<SignInResponse> {
+  const token = randomBytes(32).toString("base64url");
+  const expiresAt = addMilliseconds(now, TOKEN_LIFETIME_MS);
+  await database.insert(tokens).values({ tokenHash: hashToken(token), userId: user.id, expiresAt });
+  return { token, role: user.role, user };
+}
+
+export async function deleteExpiredTokens(
+  database: Queryable,
+  userId: string,
+  now: string,
+): Promise<void> {
+  await database.delete(tokens).where(and(eq(tokens.userId, userId), lte(tokens.expiresAt, now)));
+}
+
+export async function revokeToken(database: Queryable, tokenHash: string): Promise<void> {
+  await database.delete(tokens).where(eq(tokens.tokenHash, tokenHash));
+}
+
+export async function revokeUserTokens(
+  database: Queryable,
+  userId: string,
+  keptTokenHash = "",
+): Promise<void> {
+  await database
+    .delete(tokens)
+    .where(and(eq(tokens.userId, userId), ne(tokens.tokenHash, keptTokenHash)));
+}

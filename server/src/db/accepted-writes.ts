@@ -1,0 +1,47 @@
+import { createHash } from "node:crypto";
+import { compareStrings, DomainError } from "@fournil/domain";
+import { eq } from "drizzle-orm";
+import type { Transaction } from "./connection";
+import { acceptedWrites } from "./schema";
+
+const FIELDS_OUTSIDE_CONTENT = ["pin", "adminPin", "deviceId", "seq", "recordedAt", "sentAt"];
+
+export type IdentifiedRequest = { routeName: string; params?: object; body: { id: string } };
+
+export type WriteClaim = { isRepeat: boolean; occurredAt: string };
+
+function hashContent({ routeName, params, body }: IdentifiedRequest): string {
+  const content = Object.entries(body)
+    .filter(([key, value]) => !FIELDS_OUTSIDE_CONTENT.includes(key) && value !== null)
+    .sort(([left], [right]) => compareStrings(left, right));
+  return createHash("sha256")
+    .update(JSON.stringify([routeName, params, content]))
+    .digest("base64");
+}
+
+/**
+ * Claims a request's `id` for its content. A repeat gets the `occurredAt` of the first acceptance.
+ * The claim is part of the transaction, so a refused write can be sent again.
+ */
+export async function claimWrite(
+  transaction: Transaction,
+  request: IdentifiedRequest,
+  occurredAt: string,
+): Promise<WriteClaim> {
+  const { id } = request.body;
+  const contentHash = hashContent(request);
+  const { rowCount } = await transaction
+    .insert(acceptedWrites)
+    .values({ id, contentHash, occurredAt })
+    .onConflictDoNothing();
+  if (rowCount === 1) return { isRepeat: false, occurredAt };
+
+  const [accepted] = await transaction
+    .select()
+    .from(acceptedWrites)
+    .where(eq(acceptedWrites.id, id));
+  if (accepted?.contentHash !== contentHash) {
+    throw new DomainError("duplicate", `id ${id} was already used with other content`);
+  }
+  return { isRepeat: true, occurredAt: accepted.occurredAt };
+}

@@ -1,0 +1,87 @@
+import { isDeepStrictEqual } from "node:util";
+import {
+  findSpan,
+  getReferenceKey,
+  listWarnings,
+  sumBy,
+  type LedgerChanges,
+  type MovementBatch,
+  type SessionSpan,
+  type Timeline,
+} from "@fournil/domain";
+import type { SQL } from "drizzle-orm";
+import { buildInsert, buildUpsert } from "../db/bulk-write";
+import * as tables from "../db/schema";
+
+type TotalsRow = typeof tables.sessionTotals.$inferSelect;
+type LinesRow = typeof tables.sessionLines.$inferSelect;
+
+function createBatchRow({
+  lines,
+  ...batch
+}: MovementBatch): typeof tables.movementBatches.$inferSelect {
+  const totalQty = sumBy(lines, (line) => line.qty);
+  return { ...batch, netQty: batch.isReversal ? -totalQty : totalQty };
+}
+
+export function buildRecordStatements(changes: LedgerChanges): SQL[] {
+  const { counts = [], movementBatches = [], payments = [] } = changes;
+  const countRows = counts.map(({ lines: _lines, ...count }) => count);
+  const countLineRows = counts.flatMap(({ id, lines }) =>
+    lines.map(({ productId, qty }) => ({ countId: id, productId, qty })),
+  );
+  const movementRows = movementBatches.flatMap(({ id, lines }) =>
+    lines.map((line, lineIndex) => ({ batchId: id, lineIndex, ...line })),
+  );
+  const paymentRows = payments.map((payment) => ({
+    ...payment,
+    referenceKey: getReferenceKey(payment),
+  }));
+  return [
+    ...buildUpsert(tables.sessions, changes.sessions ?? []),
+    ...buildInsert(tables.counts, countRows),
+    ...buildInsert(tables.countLines, countLineRows),
+    ...buildInsert(tables.movementBatches, movementBatches.map(createBatchRow)),
+    ...buildInsert(tables.movements, movementRows),
+    ...buildInsert(tables.payments, paymentRows),
+    ...buildUpsert(tables.handovers, changes.handovers ?? []),
+    ...buildUpsert(tables.disputes, changes.disputes ?? []),
+    ...buildUpsert(tables.deliveryQueries, changes.deliveryQueries ?? []),
+    ...buildInsert(tables.corrections, changes.corrections ?? []),
+    ...buildInsert(tables.excuses, changes.excuses ?? []),
+    ...buildInsert(tables.resultChanges, changes.resultChanges ?? []),
+  ];
+}
+
+function createTotalsRow(timeline: Timeline, span: SessionSpan): TotalsRow {
+  const { id, section, sellerId, openedAt, state } = span.session;
+  const warningCodes = listWarnings(timeline.ledger, span).map((warning) => warning.code);
+  return {
+    sessionId: id,
+    section,
+    sellerId,
+    openedAt,
+    isOpen: state === "open",
+    warningCodes,
+    ...span.totals,
+  };
+}
+
+/** Stores the derived figures of each session that differs between `before` and `after`. */
+export function buildFigureStatements(before: Timeline, after: Timeline): SQL[] {
+  const totalsRows: TotalsRow[] = [];
+  const linesRows: LinesRow[] = [];
+  for (const span of after.spans) {
+    if (span.session.state === "closed") continue;
+    const previous = findSpan(before, span.session.id);
+    const totalsRow = createTotalsRow(after, span);
+    if (!previous || !isDeepStrictEqual(createTotalsRow(before, previous), totalsRow))
+      totalsRows.push(totalsRow);
+    if (!isDeepStrictEqual(previous?.lines, span.lines))
+      linesRows.push({ sessionId: span.session.id, lines: span.lines });
+  }
+  return [
+    ...buildUpsert(tables.sessionTotals, totalsRows),
+    ...buildUpsert(tables.sessionLines, linesRows),
+  ];
+}

@@ -1,0 +1,32 @@
+import type { FastifyInstance } from "fastify";
+import { registerAuditRoutes } from "./audit/routes";
+import { registerAuthRoutes } from "./auth/routes";
+import { registerHandoverRoutes } from "./handovers/routes";
+import { registerMovementRoutes } from "./movements/routes";
+import { registerPaymentRoutes } from "./payments/routes";
+import { registerProductRoutes } from "./products/routes";
+import { registerReportRoutes } from "./reports/routes";
+import { registerReviewRoutes } from "./review/routes";
+import { registerSessionRoutes } from "./sessions/routes";
+import { registerShopRoutes } from "./shop/routes";
+import { registerStockRoutes } from "./stock/routes";
+import { registerSystemRoutes } from "./system/routes";
+import { registerUserRoutes } from "./users/routes";
+import { registerCorrectionRoutes } from "./corrections/routes";
+
+export function registerRoutes(app: FastifyInstance): void {
+  registerShopRoutes(app);
+  registerAuthRoutes(app);
+  registerUserRoutes(app);
+  registerProductRoutes(app);
+  registerStockRoutes(app);
+  registerMovementRoutes(app);
+  registerSessionRoutes(app);
+  registerPaymentRoutes(app);
+  registerHandoverRoutes(app);
+  registerCorrectionRoutes(app);
+  registerReviewRoutes(app);
+  registerReportRoutes(app);
+  registerAuditRoutes(app);
+  registerSystemRoutes(app);
+}
