@@ -2,18 +2,15 @@ import "@expo/metro-runtime";
 import "./global.css";
 
 import { registerRootComponent } from "expo";
-import { ExpoRoot } from "expo-router";
 import { ctx } from "expo-router/_ctx";
 import type { ReactElement } from "react";
 
-import { initializeI18n } from "@/locales";
-import { loadFonts } from "@/theme";
-
-void initializeI18n();
-void loadFonts();
+import { AppRoot } from "@/providers/AppRoot";
+import { axiosClient } from "@/services/api/axiosClient";
+import { addressSource } from "@/services/link/addressSource";
 
 function App(): ReactElement {
-  return <ExpoRoot context={ctx} />;
+  return <AppRoot client={axiosClient} addressSource={addressSource} routes={ctx} />;
 }
 
 registerRootComponent(App);

@@ -1,6 +1,18 @@
-import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 
+import { AppShell } from "@/components/shell/AppShell";
+import { RootStack } from "@/components/shell/RootStack";
+import { ScreenError } from "@/components/ui";
+
+export const ErrorBoundary = ScreenError;
+
+/** Every screen below this layout inherits the boundary. */
+export const unstable_settings = { screenErrorBoundary: ScreenError };
+
 export default function RootLayout(): ReactElement {
-  return <Stack screenOptions={{ headerShown: false }} />;
+  return (
+    <AppShell>
+      <RootStack />
+    </AppShell>
+  );
 }

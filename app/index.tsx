@@ -1,6 +1,1 @@
-import type { ReactElement } from "react";
-import { View } from "react-native";
-
-export default function IndexRoute(): ReactElement {
-  return <View className="flex-1 bg-white" />;
-}
+export { HomeRedirect as default } from "@/components/shell/HomeRedirect";

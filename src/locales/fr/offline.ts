@@ -1,4 +1,68 @@
 import type { offline as english } from "../en/offline";
 import type { Translation } from "../translation";
 
-export const offline: Translation<typeof english> = {};
+export const offline: Translation<typeof english> = {
+  live: "En direct",
+  offline: "Hors ligne",
+  pendingCount_one: "{{count}} saisie en attente",
+  pendingCount_other: "{{count}} saisies en attente",
+  refusedCount_one: "{{count}} saisie refusée",
+  refusedCount_other: "{{count}} saisies refusées",
+  list: {
+    title: "Saisies en attente",
+    subtitle: "Gardées sur ce téléphone, envoyées dans l’ordre",
+    emptyTitle: "Rien n’est en attente",
+    emptyDescription: "Tout ce qui a été saisi sur ce téléphone est arrivé au serveur.",
+    offlineLead: "Le serveur de la boutique ne répond pas.",
+    offlineHint: "Continuez : les saisies partiront toutes seules à son retour.",
+    mismatchLead: "Un autre serveur répond à cette adresse.",
+    mismatchHint: "Ce téléphone ne lui envoie rien.",
+    findServer: "Chercher le serveur",
+  },
+  kinds: {
+    receipt: "Réception",
+    return: "Retour",
+    reverseMovement: "Correction",
+    queryDelivery: "Livraison signalée",
+    openSession: "Ouverture de service",
+    recordQuickCount: "Comptage rapide",
+    recordPayment: "Versement",
+  },
+  entry: {
+    refused: "Refusée",
+    undated: "Heure à préciser",
+    productCount_one: "{{count}} produit compté",
+    productCount_other: "{{count}} produits comptés",
+    rightQuantity: "Bonne quantité : {{quantity}}",
+    blocked: "Dépend d’une saisie refusée ci-dessus.",
+    awaitsAuthor: "Attend que {{name}} se connecte sur ce téléphone.",
+    setTime: "Préciser le jour et l’heure",
+    takeOver: "Prendre la relève avec cet inventaire",
+    dismiss: "Écarter",
+  },
+  dismiss: {
+    title: "Écarter cette saisie ?",
+    description: "Elle sera retirée de ce téléphone et ne sera plus envoyée.",
+    confirm: "La retirer",
+  },
+  timePrompt: {
+    title: "Quand cela a-t-il eu lieu ?",
+    description:
+      "Cela date de plus d’un jour, ou l’horloge de ce téléphone a changé. L’heure décide du service concerné.",
+    signedCount: "L’inventaire à signer",
+    day: "Jour",
+    time: "Heure",
+    timeHint: "Sur 24 heures, par exemple 14:05.",
+    invalidTime: "Saisissez une heure comme 14:05.",
+    futureTime: "Cette heure n’est pas encore passée.",
+  },
+  age: {
+    now: "à l’instant",
+    minute_one: "il y a {{count}} min",
+    minute_other: "il y a {{count}} min",
+    hour_one: "il y a {{count}} heure",
+    hour_other: "il y a {{count}} heures",
+    day_one: "il y a {{count}} jour",
+    day_other: "il y a {{count}} jours",
+  },
+};

@@ -1,0 +1,3 @@
+export function SellerCountHost(): null {
+  return null;
+}

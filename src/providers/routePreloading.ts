@@ -1,0 +1,35 @@
+import type { ExpoRoot } from "expo-router";
+import { useEffect, type ComponentProps } from "react";
+
+export type Routes = ComponentProps<typeof ExpoRoot>["context"];
+
+const FIRST_ROUTE_PATTERN = /^\.\/(_layout|index|\(auth\)\/sign-in)\./;
+const PRELOAD_DELAY_MS = 200;
+const PRELOAD_RETRY_DELAY_MS = 5_000;
+
+async function loadRoutes(routes: Routes, keys: string[]): Promise<void> {
+  await Promise.all(keys.map((key) => routes(key)));
+}
+
+/** Fetches the first screen's routes in parallel. The router would fetch them one by one. */
+export function loadFirstRoutes(routes: Routes): Promise<void> {
+  const keys = routes.keys().filter((key) => FIRST_ROUTE_PATTERN.test(key));
+  return loadRoutes(routes, keys);
+}
+
+/**
+ * On the web each route is a separate file. This fetches them all after the first screen, so that
+ * an open tab reaches every screen with the link down. A phone's bundle already contains them.
+ */
+export function useRoutePreloading(routes: Routes): void {
+  useEffect(() => {
+    if (process.env.EXPO_OS !== "web") return;
+    let timer = setTimeout(preloadRoutes, PRELOAD_DELAY_MS);
+    function preloadRoutes(): void {
+      loadRoutes(routes, routes.keys()).catch(() => {
+        timer = setTimeout(preloadRoutes, PRELOAD_RETRY_DELAY_MS);
+      });
+    }
+    return () => clearTimeout(timer);
+  }, [routes]);
+}

@@ -1,0 +1,79 @@
+import { DomainError, type Ledger, type QueuedWrite, type Section } from "@fournil/domain";
+
+import { useAccountStore } from "@/stores/accountStore";
+import { isConflictingOpening } from "@/stores/outboxStore";
+import { convertToServerTime } from "@/stores/serverStore";
+
+import { createDomainError } from "./api/apiClient";
+import type { AppServices } from "./appServices";
+import type { NewEntry, Outbox } from "./outbox/outbox";
+import { queryKeys } from "./queries/apiQueries";
+import { assertWriteAllowed, clampToNewestRecord, getOverlaidTimeline } from "./sectionTimeline";
+
+const VERDICT_TIMEOUT_MS = 4_000;
+
+export interface QueueWriteInput {
+  write: QueuedWrite;
+  section: Section;
+  /** When it happened, on the device's clock. Defaults to now. */
+  recordedAt?: string;
+  /**
+   * While online, also waits for the server's answer. A refusal is then thrown, for the form to
+   * show, instead of staying in the outbox.
+   */
+  awaitVerdict?: boolean;
+}
+
+export type QueueWriteResult = "accepted" | "pending";
+
+async function waitForVerdict(outbox: Outbox, id: string): Promise<QueueWriteResult> {
+  await new Promise<void>((resolve) => {
+    const timer = setTimeout(resolve, VERDICT_TIMEOUT_MS);
+    void outbox.waitUntilIdle().finally(() => {
+      clearTimeout(timer);
+      resolve();
+    });
+  });
+
+  const entry = outbox.findEntry(id);
+  if (!entry || entry.status === "accepted") return "accepted";
+  if (!entry.refusal) return "pending";
+  if (!isConflictingOpening(entry)) await outbox.removeEntries([id]);
+  throw createDomainError(entry.refusal);
+}
+
+/** Checks a write against the cached ledger, and resolves once it is stored on the device. */
+export async function queueWrite(
+  services: AppServices,
+  input: QueueWriteInput,
+): Promise<QueueWriteResult> {
+  const { account } = useAccountStore.getState();
+  if (!account) throw new DomainError("unauthenticated", "queueWrite requires a signed-in user");
+
+  const outbox = services.getOutbox();
+  const { write, section, recordedAt = new Date().toISOString() } = input;
+  const actor = {
+    id: account.id,
+    name: account.name,
+    role: account.role,
+    section: account.section,
+  };
+  const entry: NewEntry = {
+    write,
+    section,
+    actor,
+    recordedAt,
+    occurredAt: convertToServerTime(recordedAt),
+  };
+
+  const ledgerKey = queryKeys.forRequest("getLedger", { query: { section } });
+  const ledger = services.queryClient.getQueryData<Ledger>(ledgerKey);
+  if (ledger) {
+    const { timeline } = getOverlaidTimeline(ledger, outbox.listEntries(), account.id);
+    if (!input.recordedAt) entry.occurredAt = clampToNewestRecord(timeline, entry.occurredAt);
+    assertWriteAllowed(timeline, entry);
+  }
+
+  await outbox.enqueue(entry);
+  return input.awaitVerdict ? waitForVerdict(outbox, write.body.id) : "pending";
+}
