@@ -19,7 +19,8 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     extend: {
-      colors,
+      // Tailwind's base styles colour an empty input with gray.400, whose default lacks contrast.
+      colors: { ...colors, gray: { 400: colors.muted } },
       fontFamily: mapValues(fontFamilies, (family) => [family, "sans-serif"]),
       fontSize: mapValues(typeScale, ({ fontSize, lineHeight }) =>
         [fontSize, lineHeight].map(formatPixels),

@@ -67,7 +67,7 @@ export function LargeNumberField({
             setIsFocused(false);
             onBlur?.(event);
           }}
-          className="h-control w-full p-0 font-bold text-ink web:outline-none web:placeholder:text-muted"
+          className="h-control w-full p-0 font-bold text-ink web:outline-none"
           style={[textStyles.tabular, { fontSize, textAlign: "center" }]}
         />
         {suffix ? (

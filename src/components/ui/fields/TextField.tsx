@@ -81,7 +81,7 @@ export function TextField({
           }}
           // No line height: iOS misaligns a single-line input that has one.
           className={joinClasses(
-            "min-w-0 flex-1 px-0 font-medium text-[16px] text-ink web:outline-none web:placeholder:text-muted",
+            "min-w-0 flex-1 px-0 font-medium text-[16px] text-ink web:outline-none",
             multiline ? "min-h-24 py-3.5" : HEIGHT_CLASSES[size],
             inputProps.secureTextEntry && "tracking-[8px]",
           )}
