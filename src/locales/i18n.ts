@@ -1,3 +1,5 @@
+import "./pluralRules";
+
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
