@@ -7,6 +7,8 @@ import {
   CardList,
   ConsumedInsets,
   DayPickerDialog,
+  Dialog,
+  DialogsHiddenContext,
   Figure,
   ListRow,
   NumberField,
@@ -82,6 +84,17 @@ describe("SelectField", () => {
     fireEvent.press(screen.getByLabelText("Section"));
     fireEvent(screen.UNSAFE_getByType(Picker), "valueChange", "pastry");
     expect(onChange).toHaveBeenCalledWith("pastry");
+  });
+});
+
+describe("Dialog", () => {
+  it("renders nothing while DialogsHiddenContext is true", () => {
+    renderWithSafeArea(
+      <DialogsHiddenContext value>
+        <Dialog visible title="Excuse" onClose={jest.fn()} />
+      </DialogsHiddenContext>,
+    );
+    expect(screen.queryByText("Excuse")).toBeNull();
   });
 });
 

@@ -13,6 +13,7 @@ export { SwitchRow } from "./controls/SwitchRow";
 export { ConfirmDialog } from "./dialogs/ConfirmDialog";
 export { Dialog } from "./dialogs/Dialog";
 export { DialogActions } from "./dialogs/DialogActions";
+export { DialogsHiddenContext } from "./dialogs/DialogsHiddenContext";
 export { DiscardGuard } from "./dialogs/DiscardGuard";
 export { PinDialog } from "./dialogs/PinDialog";
 export { Badge } from "./display/Badge";

@@ -1,5 +1,5 @@
 import X from "lucide-react-native/icons/x";
-import type { ReactElement, ReactNode } from "react";
+import { useContext, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import {
   Keyboard,
@@ -15,6 +15,7 @@ import { useSafeAreaFrame } from "react-native-safe-area-context";
 import { IconButton } from "../controls/IconButton";
 import { KEYBOARD_SCROLL_PROPS } from "../layout/keyboardScrollProps";
 import { Text } from "../text/Text";
+import { DialogsHiddenContext } from "./DialogsHiddenContext";
 
 const FADE_DURATION_MS = 120;
 
@@ -48,7 +49,8 @@ export function Dialog({
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation("ui");
   const frame = useSafeAreaFrame();
-  if (!visible) return null;
+  const areDialogsHidden = useContext(DialogsHiddenContext);
+  if (!visible || areDialogsHidden) return null;
 
   return (
     <Modal
