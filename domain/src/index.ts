@@ -37,6 +37,7 @@ export * from "./text";
 export * from "./views/device-ledger";
 export * from "./views/disputes";
 export * from "./views/movements";
+export * from "./views/review";
 export * from "./views/session";
 export * from "./views/stock";
 export * from "./views/warnings";
