@@ -1,4 +1,5 @@
 import { useAccountStore } from "@/stores/accountStore";
+import { lockIfIdle, useIdleStore } from "@/stores/idleStore";
 import {
   setConnectedServer,
   setLinkState,
@@ -31,7 +32,9 @@ export class AppServices {
 
   /** Loads the stored state. Only the very first start waits for the network. */
   async start(): Promise<void> {
-    await Promise.all([useServerStore.persist.rehydrate(), useAccountStore.persist.rehydrate()]);
+    const stores = [useServerStore, useAccountStore, useIdleStore];
+    await Promise.all(stores.map((store) => store.persist.rehydrate()));
+    lockIfIdle();
     const { server } = useServerStore.getState();
     const { presetAddress } = this.addressSource;
     if (server) {

@@ -5,6 +5,7 @@ import { createJSONStorage, persist } from "zustand/middleware";
 import { secureStorage } from "@/utils/secureStorage";
 import { STORAGE_FORMAT_VERSION } from "@/utils/storageKey";
 
+import { clearIdleLock } from "./idleStore";
 import { recordSignIn, useServerStore } from "./serverStore";
 
 interface AccountState {
@@ -36,6 +37,7 @@ export const useAccountStore = create<AccountState>()(
 export function switchAccount({ user, token }: SignInResponse): void {
   const serverId = useServerStore.getState().server?.serverId ?? null;
   recordSignIn(user.username);
+  clearIdleLock();
   useAccountStore.setState({ account: user, token, serverId, wasTokenRejected: false });
 }
 

@@ -9,6 +9,7 @@ import { OfflineBanner } from "../offline/OfflineBanner";
 import { TimePromptHost } from "../offline/TimePromptHost";
 import { useIsBannerVisible } from "../offline/useIsBannerVisible";
 import { GestureRoot } from "./GestureRoot";
+import { IdleLock } from "./IdleLock";
 
 /** What surrounds every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -20,8 +21,12 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       <View className="flex-1 bg-white">
         <StatusBar style={isBannerVisible || !account ? "light" : "dark"} />
         {isBannerVisible && <OfflineBanner />}
-        <ConsumedInsets edge={isBannerVisible ? "top" : null}>{children}</ConsumedInsets>
-        {account && <TimePromptHost key={account.id} />}
+        <ConsumedInsets edge={isBannerVisible ? "top" : null}>
+          <IdleLock>
+            {children}
+            {account && <TimePromptHost key={account.id} />}
+          </IdleLock>
+        </ConsumedInsets>
         <ToastHost />
       </View>
     </GestureRoot>

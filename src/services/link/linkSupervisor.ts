@@ -10,7 +10,9 @@ import { LiveConnection } from "./liveConnection";
 import type { ServerLink } from "./serverLink";
 
 const RETRY_INTERVAL_MS = 2_000;
-const MAINTENANCE_INTERVAL_MS = 30_000;
+const CLOCK_SYNC_INTERVAL_MS = 60_000;
+const MIN_DISCOVERY_DELAY_MS = 5_000;
+const MAX_DISCOVERY_DELAY_MS = 120_000;
 
 interface SupervisorOptions {
   client: ApiClient;
@@ -22,6 +24,7 @@ interface SupervisorOptions {
 /** Keeps the live stream open and the outbox draining. Returns the function that stops it. */
 export function superviseLink({ client, link, outbox, refresher }: SupervisorOptions): () => void {
   let isStopped = false;
+  let discoveryTimer: ReturnType<typeof setTimeout> | undefined;
 
   const live = new LiveConnection(client, {
     onReady: () => void refresher.refreshAll().then(() => live.sendAcknowledgement()),
@@ -53,13 +56,21 @@ export function superviseLink({ client, link, outbox, refresher }: SupervisorOpt
     resumeTraffic();
   }
 
-  function runMaintenance(): void {
-    if (useServerStore.getState().linkState === "offline") void link.rediscoverServer();
-    else void link.checkStatus();
+  /** The router may have given the server a new address. Searches back off during an outage. */
+  function scheduleDiscovery(delayMs: number): void {
+    discoveryTimer = setTimeout(() => {
+      void link.rediscoverServer();
+      scheduleDiscovery(Math.min(delayMs * 3, MAX_DISCOVERY_DELAY_MS));
+    }, delayMs);
   }
 
   const unsubscribeFromServer = useServerStore.subscribe(({ linkState }, previous) => {
-    if (linkState === "offline") live.close();
+    if (linkState === previous.linkState) return;
+    clearTimeout(discoveryTimer);
+    if (linkState === "offline") {
+      live.close();
+      scheduleDiscovery(MIN_DISCOVERY_DELAY_MS);
+    }
     if (linkState === "online" && previous.linkState === "offline") {
       resumeTraffic();
       void refresher.refreshAll();
@@ -75,13 +86,14 @@ export function superviseLink({ client, link, outbox, refresher }: SupervisorOpt
     if (state === "active") verifyServer();
   });
   const retryTimer = setInterval(retryConnection, RETRY_INTERVAL_MS);
-  const maintenanceTimer = setInterval(runMaintenance, MAINTENANCE_INTERVAL_MS);
+  const clockSyncTimer = setInterval(() => link.checkStatus(), CLOCK_SYNC_INTERVAL_MS);
   if (useServerStore.getState().linkState !== "online") void retryConnection();
 
   return () => {
     isStopped = true;
     clearInterval(retryTimer);
-    clearInterval(maintenanceTimer);
+    clearInterval(clockSyncTimer);
+    clearTimeout(discoveryTimer);
     appStateSubscription.remove();
     unsubscribeFromServer();
     unsubscribeFromAccount();

@@ -21,14 +21,13 @@ function removeLeadingZeros(host: string): string {
  */
 export function parseServerAddress(text: string): string[] {
   const normalizedText = text.replace(/\s/g, "").replace(/,/g, ".").toLowerCase();
-  const [, scheme, typedHost, port] = ADDRESS_PATTERN.exec(normalizedText) ?? [];
+  const [, scheme = "http", typedHost, port] = ADDRESS_PATTERN.exec(normalizedText) ?? [];
   if (!typedHost || !isValidHost(typedHost)) return [];
   if (port && (Number(port) < 1 || Number(port) > MAX_PORT)) return [];
 
   const host = removeLeadingZeros(typedHost);
-  const schemes = scheme ? [scheme] : ["http", "https"];
   const portSuffixes = port ? [`:${Number(port)}`] : [`:${DEFAULT_PORT}`, ""];
-  return portSuffixes.flatMap((suffix) => schemes.map((name) => `${name}://${host}${suffix}`));
+  return portSuffixes.map((suffix) => `${scheme}://${host}${suffix}`);
 }
 
 /** An origin as people read and type it. */

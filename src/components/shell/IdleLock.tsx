@@ -1,0 +1,43 @@
+import { useEffect, type ReactElement, type ReactNode } from "react";
+import { AppState, Keyboard, View } from "react-native";
+
+import { useOptionalAccount } from "@/hooks/api";
+import { IDLE_RESOLUTION_MS, lockIfIdle, recordActivity, useIdleStore } from "@/stores/idleStore";
+
+import { LockScreen } from "../auth/LockScreen";
+import { subscribeToInput } from "./subscribeToInput";
+
+function startIdleDetection(): () => void {
+  const timer = setInterval(lockIfIdle, IDLE_RESOLUTION_MS);
+  const appStateSubscription = AppState.addEventListener("change", lockIfIdle);
+  const unsubscribeFromInput = subscribeToInput(recordActivity);
+  return () => {
+    clearInterval(timer);
+    appStateSubscription.remove();
+    unsubscribeFromInput();
+  };
+}
+
+/** Hides an idle administrator's screens behind their PIN. They stay mounted, with what was typed. */
+export function IdleLock({ children }: { children: ReactNode }): ReactElement {
+  const isAdmin = useOptionalAccount()?.role === "admin";
+  const isLocked = useIdleStore((state) => state.isLocked) && isAdmin;
+
+  useEffect(() => (isAdmin ? startIdleDetection() : undefined), [isAdmin]);
+
+  useEffect(() => {
+    if (isLocked) Keyboard.dismiss();
+  }, [isLocked]);
+
+  return (
+    <>
+      <View
+        className={isLocked ? "hidden" : "flex-1"}
+        onTouchStart={isAdmin ? recordActivity : undefined}
+      >
+        {children}
+      </View>
+      {isLocked && <LockScreen />}
+    </>
+  );
+}
