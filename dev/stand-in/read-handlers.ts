@@ -1,0 +1,53 @@
+import {
+  aggregateSessions,
+  assertSectionAccess,
+  assertSessionAccess,
+  buildMovementViews,
+  buildSessionView,
+  compareStrings,
+  computeStock,
+  getMonthDays,
+  getShopTime,
+  getSpan,
+  selectDeviceLedger,
+} from "@fournil/domain";
+
+import { buildDashboard } from "./dashboard";
+import type { RouteHandlers } from "./route-handlers";
+import { listSessionSummaries } from "./session-summaries";
+
+export const readHandlers: RouteHandlers = {
+  getStock({ query }, { shop, getActor }) {
+    assertSectionAccess(getActor(), query.section);
+    return computeStock(shop.timelines[query.section]);
+  },
+  getLedger({ query }, { shop, getActor }) {
+    assertSectionAccess(getActor(), query.section);
+    return selectDeviceLedger(shop.timelines[query.section].ledger, getActor());
+  },
+  listMovements: ({ query }, { shop }) => ({
+    items: shop
+      .listTimelines(query.section)
+      .flatMap(({ ledger, spans, gaps }) => buildMovementViews(ledger, [...spans, ...gaps]))
+      .filter(({ occurredAt }) => getShopTime(occurredAt, shop.settings.timeZone).day === query.day)
+      .sort((left, right) => compareStrings(right.occurredAt, left.occurredAt)),
+  }),
+  listUsualProducts: ({ query }, { shop }) => ({
+    productIds: shop.listProducts(query.section).map(({ id }) => id),
+  }),
+  listSessions: ({ query }, context) => ({
+    items: listSessionSummaries(context, query),
+    nextCursor: null,
+  }),
+  getStatement({ query: { sellerId, month } }, context) {
+    const sessions = listSessionSummaries(context, { sellerId, ...getMonthDays(month) }).reverse();
+    return { sessions, totals: aggregateSessions(sessions) };
+  },
+  getSession({ params }, { shop, getActor }) {
+    const timeline = shop.timelines[shop.getSectionOf(params.id)];
+    const view = buildSessionView(timeline, getSpan(timeline, params.id));
+    assertSessionAccess(getActor(), view);
+    return { ...view, refusedEntries: [], unsyncedUserIds: [], seal: null };
+  },
+  getDashboard: ({ query }, context) => buildDashboard(context, query),
+};
