@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
 
 import { Notice } from "../display/Notice";
 import { Dialog, type DialogProps } from "./Dialog";
@@ -8,6 +9,8 @@ interface ConfirmDialogProps
   extends Omit<DialogProps, "footer" | "onShow">, Omit<DialogActionsProps, "onCancel"> {
   /** The translated reason why the confirmed action failed. */
   error?: string;
+  /** Asks before closing. The form's state must live outside `children`, which unmount meanwhile. */
+  dirty?: boolean;
 }
 
 export function ConfirmDialog({
@@ -17,15 +20,46 @@ export function ConfirmDialog({
   onClose,
   children,
   error,
+  dirty = false,
   ...actionProps
 }: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation("ui");
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const requestClose = dirty ? (): void => setIsConfirmingDiscard(true) : onClose;
+  const resumeEditing = (): void => setIsConfirmingDiscard(false);
+
+  function discardInput(): void {
+    setIsConfirmingDiscard(false);
+    onClose();
+  }
+
+  if (isConfirmingDiscard) {
+    return (
+      <Dialog
+        visible={visible}
+        title={t("discard.title")}
+        description={t("discard.description")}
+        onClose={resumeEditing}
+        footer={
+          <DialogActions
+            confirmLabel={t("discard.confirm")}
+            cancelLabel={t("discard.cancel")}
+            confirmVariant="danger"
+            onConfirm={discardInput}
+            onCancel={resumeEditing}
+          />
+        }
+      />
+    );
+  }
+
   return (
     <Dialog
       visible={visible}
       title={title}
       description={description}
-      onClose={onClose}
-      footer={<DialogActions {...actionProps} onCancel={onClose} />}
+      onClose={requestClose}
+      footer={<DialogActions {...actionProps} onCancel={requestClose} />}
     >
       {children}
       {error ? <Notice tone="danger">{error}</Notice> : null}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 
 import { Button } from "../controls/Button";
 import type { ButtonVariant } from "../controls/buttonVariants";
+import { Text } from "../text/Text";
 
 export interface DialogActionsProps {
   onConfirm: () => void;
@@ -12,6 +13,8 @@ export interface DialogActionsProps {
   cancelLabel?: string;
   confirmVariant?: ButtonVariant;
   busy?: boolean;
+  /** Disables the confirm button and shows this text above both buttons. */
+  disabledReason?: string;
 }
 
 /** Cancel and confirm buttons for a dialog's footer. They stack when their labels do not fit. */
@@ -22,11 +25,17 @@ export function DialogActions({
   cancelLabel,
   confirmVariant,
   busy,
+  disabledReason,
 }: DialogActionsProps): ReactElement {
   const { t } = useTranslation();
 
   return (
     <View className="flex-row flex-wrap gap-2">
+      {disabledReason ? (
+        <Text variant="caption" tone="muted" align="center" className="w-full">
+          {disabledReason}
+        </Text>
+      ) : null}
       <Button
         label={cancelLabel ?? t("cancel")}
         variant="outline"
@@ -37,6 +46,7 @@ export function DialogActions({
         label={confirmLabel ?? t("confirm")}
         variant={confirmVariant}
         loading={busy}
+        disabled={Boolean(disabledReason)}
         onPress={onConfirm}
         className="min-w-[40%] max-w-full grow"
       />
