@@ -1,7 +1,7 @@
 import type { WriteContent } from "../api/route-types";
 import { DomainError } from "../errors";
 import { filterBySession } from "../ledger/changes";
-import { getSpan } from "../ledger/timeline";
+import { getSpan, listSpanDisputes } from "../ledger/timeline";
 import type { SessionSpan } from "../ledger/types";
 import type { Ledger } from "../schemas";
 import { listWarnings } from "../views/warnings";
@@ -14,8 +14,8 @@ function findReviewProblem(
   span: SessionSpan,
   input: ValidationInput,
 ): string | null {
-  const disputes = [...span.gapBefore.disputes, ...(span.gapAfter?.disputes ?? [])];
-  if (disputes.some(({ ruling }) => ruling === null)) return "A dispute has no ruling";
+  if (listSpanDisputes(span).some(({ ruling }) => ruling === null))
+    return "A dispute has no ruling";
 
   const queries = filterBySession(ledger.deliveryQueries, span.session.id);
   if (queries.some(({ answer }) => answer === null)) return "A delivery query has no answer";

@@ -1,6 +1,6 @@
 import { indexBy } from "../collections";
 import { requireFound } from "../errors";
-import type { Handover, Ledger, SessionRecord } from "../schemas";
+import type { Dispute, Handover, Ledger, SessionRecord } from "../schemas";
 import { applyChanges, type LedgerChanges } from "./changes";
 import { buildGap, isInGap } from "./gap";
 import { listMovements } from "./movements";
@@ -69,6 +69,11 @@ export function findWaitingHandover({ ledger }: Timeline): Handover | undefined 
   return ledger.handovers.find(
     (handover) => handover.toSessionId === null && handover.cancelledAt === null,
   );
+}
+
+/** The disputes at either end of a session. */
+export function listSpanDisputes({ gapBefore, gapAfter }: SessionSpan): Dispute[] {
+  return [...gapBefore.disputes, ...(gapAfter?.disputes ?? [])];
 }
 
 export function isInPeriod(period: Period, timestamp: string): boolean {

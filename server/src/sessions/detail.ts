@@ -1,17 +1,19 @@
 import {
   buildSessionView,
   getSpan,
+  listSpanDisputes,
   listUnique,
   requireFound,
   type SessionDetail,
   type SessionRecord,
   type SessionSpan,
+  type Timeline,
 } from "@fournil/domain";
 import { and, eq, inArray, lt } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { Queryable } from "../db/connection";
 import { devices, refusedEntries, sessionLines, sessionSeals, sessionTotals } from "../db/schema";
-import { getSessionScope } from "../ledger/timeline-store";
+import { getSessionScope, type TimelineStore } from "../ledger/timeline-store";
 import { listRefusedEntries } from "../review/refused-entries";
 import { totalsColumns } from "./summaries";
 
@@ -43,12 +45,23 @@ async function getFrozenFigures(database: Queryable, sessionId: string): Promise
   return requireFound(figures, `Figures of session ${sessionId}`);
 }
 
+/** A dispute's exact cost to the other seller needs that seller's session derived too. */
+async function readSessionTimeline(
+  timelines: TimelineStore,
+  session: SessionRecord,
+): Promise<Timeline> {
+  const scope = getSessionScope(session);
+  const timeline = await timelines.read(scope);
+  const hasDisputes = listSpanDisputes(getSpan(timeline, session.id)).length > 0;
+  return hasDisputes ? timelines.read({ ...scope, includeNeighbours: true }) : timeline;
+}
+
 export async function getSessionDetail(
   app: FastifyInstance,
   session: SessionRecord,
 ): Promise<SessionDetail> {
   const { database, timelines } = app;
-  const timeline = await timelines.read(getSessionScope(session));
+  const timeline = await readSessionTimeline(timelines, session);
   const span = getSpan(timeline, session.id);
   const [refused, unsyncedUserIds, frozenFigures] = await Promise.all([
     listRefusedEntries(database, eq(refusedEntries.sessionId, session.id)),
