@@ -40,6 +40,7 @@ export * from "./views/movements";
 export * from "./views/review";
 export * from "./views/session";
 export * from "./views/stock";
+export * from "./views/trace";
 export * from "./views/warnings";
 export * from "./write-time";
 export * from "./user-rules";

@@ -12,4 +12,5 @@ export * from "./reports";
 export * from "./review";
 export * from "./sessions";
 export * from "./system";
+export * from "./trace";
 export * from "./views";
