@@ -32,6 +32,7 @@ export * from "./ledger/types";
 export * from "./money";
 export * from "./permissions";
 export * from "./pin-lock";
+export * from "./price-list";
 export * from "./product-rules";
 export * from "./text";
 export * from "./views/device-ledger";

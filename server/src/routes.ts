@@ -4,6 +4,7 @@ import { registerAuthRoutes } from "./auth/routes";
 import { registerHandoverRoutes } from "./handovers/routes";
 import { registerMovementRoutes } from "./movements/routes";
 import { registerPaymentRoutes } from "./payments/routes";
+import { registerProductImportRoutes } from "./product-import/routes";
 import { registerProductRoutes } from "./products/routes";
 import { registerReportRoutes } from "./reports/routes";
 import { registerReviewRoutes } from "./review/routes";
@@ -19,6 +20,7 @@ export function registerRoutes(app: FastifyInstance): void {
   registerAuthRoutes(app);
   registerUserRoutes(app);
   registerProductRoutes(app);
+  registerProductImportRoutes(app);
   registerStockRoutes(app);
   registerMovementRoutes(app);
   registerSessionRoutes(app);
