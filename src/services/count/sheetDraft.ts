@@ -1,0 +1,124 @@
+import type { Entry } from "./entry";
+
+export interface DraftStorage {
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+}
+
+export interface DraftState {
+  cursorId: string | null;
+  /** When the first figure was entered, on the device's clock. Null for an untouched draft. */
+  startedAt: string | null;
+  /** When the cursor of a started draft last moved, on the device's clock. */
+  updatedAt: string | null;
+}
+
+export interface StoredDraft {
+  state: DraftState;
+  entries: Map<string, Entry>;
+}
+
+type Listener = () => void;
+
+/** The last key segment of a draft's state. Every other key of a draft ends in a product id. */
+export const STATE_SEGMENT = "state";
+export const EMPTY_STATE: DraftState = { cursorId: null, startedAt: null, updatedAt: null };
+
+function notifyListeners(listeners: Set<Listener> | undefined): void {
+  listeners?.forEach((listener) => listener());
+}
+
+/**
+ * The figures and the cursor of one sheet. Each line has its own storage key and its own listeners,
+ * so the cost of a key press does not depend on the number of products.
+ */
+export class SheetDraft {
+  /** True once the cursor's line takes further digits, instead of being replaced by the next one. */
+  isEditing = false;
+  /** Incremented by `clear`, which invalidates everything derived from the entries. */
+  generation = 0;
+  state: DraftState;
+  private readonly entries: Map<string, Entry>;
+  private readonly listeners = new Set<Listener>();
+  private readonly cursorLineListeners = new Set<Listener>();
+  private readonly listenersByProduct = new Map<string, Set<Listener>>();
+
+  constructor(
+    private readonly storage: DraftStorage,
+    private readonly storageKey: string,
+    stored?: StoredDraft,
+  ) {
+    this.state = stored?.state ?? EMPTY_STATE;
+    this.entries = stored?.entries ?? new Map();
+  }
+
+  getEntry(productId: string): Entry | null {
+    return this.entries.get(productId) ?? null;
+  }
+
+  setEntry(productId: string, entry: Entry | null): void {
+    if (entry) this.entries.set(productId, entry);
+    else this.entries.delete(productId);
+    this.persistValue(productId, entry);
+    notifyListeners(this.listenersByProduct.get(productId));
+    if (productId === this.state.cursorId) notifyListeners(this.cursorLineListeners);
+    if (entry && !this.state.startedAt) this.updateState({ startedAt: new Date().toISOString() });
+  }
+
+  moveCursor(productId: string, { isEditing = false } = {}): void {
+    this.isEditing = isEditing;
+    this.updateState({ cursorId: productId });
+  }
+
+  clear(): void {
+    for (const segment of [STATE_SEGMENT, ...this.entries.keys()]) this.persistValue(segment, null);
+    this.entries.clear();
+    this.state = EMPTY_STATE;
+    this.isEditing = false;
+    this.generation += 1;
+    notifyListeners(this.listeners);
+  }
+
+  /** Calls `listener` when the cursor moves, and when the draft is started or cleared. */
+  subscribe = (listener: Listener): (() => void) => {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  };
+
+  /** Like `subscribe`, and also calls `listener` when the entry of `productId` changes. */
+  subscribeToLine(productId: string, listener: Listener): () => void {
+    const lineListeners = this.listenersByProduct.get(productId) ?? new Set();
+    this.listenersByProduct.set(productId, lineListeners);
+    return this.addLineListener(lineListeners, listener);
+  }
+
+  /** Like `subscribeToLine`, for whichever line the cursor is on. */
+  subscribeToCursorLine = (listener: Listener): (() => void) =>
+    this.addLineListener(this.cursorLineListeners, listener);
+
+  private addLineListener(lineListeners: Set<Listener>, listener: Listener): () => void {
+    lineListeners.add(listener);
+    const unsubscribe = this.subscribe(listener);
+    return () => {
+      lineListeners.delete(listener);
+      unsubscribe();
+    };
+  }
+
+  private updateState(changes: Partial<DraftState>): void {
+    this.state = { ...this.state, ...changes };
+    if (this.state.startedAt) {
+      this.state.updatedAt = new Date().toISOString();
+      this.persistValue(STATE_SEGMENT, this.state);
+    }
+    notifyListeners(this.listeners);
+  }
+
+  private persistValue(segment: string, value: Entry | DraftState | null): void {
+    const key = `${this.storageKey}.${segment}`;
+    const write = value
+      ? this.storage.setItem(key, JSON.stringify(value))
+      : this.storage.removeItem(key);
+    write.catch(console.error);
+  }
+}
