@@ -17,7 +17,18 @@ export function connectDatabase(databaseUrl: string): Database {
   // An unhandled "error" event would end the process; the affected query rejects by itself.
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
-  return drizzle(pool);
+
+  // Drizzle's own method never releases a pooled client whose BEGIN fails, so each restart of
+  // PostgreSQL could shrink the pool until no request got a connection.
+  const transaction: Database["transaction"] = async (run, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle(client).transaction(run, config);
+    } finally {
+      client.release();
+    }
+  };
+  return Object.assign(drizzle(pool), { transaction });
 }
 
 /** Runs several queries on one snapshot of the database. */
