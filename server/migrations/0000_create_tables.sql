@@ -110,7 +110,8 @@ CREATE TABLE "movement_batches" (
 	"session_id" uuid,
 	"reason" "return_reason",
 	"note" text,
-	"net_qty" integer NOT NULL
+	"net_qty" integer NOT NULL,
+	CONSTRAINT "movement_batches_assignment_session" CHECK (("movement_batches"."type" = 'assignment') = ("movement_batches"."session_id" is not null))
 );
 --> statement-breakpoint
 CREATE TABLE "movements" (
@@ -348,6 +349,7 @@ CREATE INDEX "audit_entries_entity_at_id_index" ON "audit_entries" USING btree (
 CREATE INDEX "audit_entries_session_id_index" ON "audit_entries" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "session_totals_opened_at_index" ON "session_totals" USING btree ("opened_at");--> statement-breakpoint
 CREATE INDEX "movement_batches_section_occurred_at_index" ON "movement_batches" USING btree ("section","occurred_at");--> statement-breakpoint
+CREATE INDEX "movement_batches_session_id_index" ON "movement_batches" USING btree ("session_id") WHERE "movement_batches"."session_id" is not null;--> statement-breakpoint
 CREATE INDEX "movements_batch_id_index" ON "movements" USING btree ("batch_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "movements_reverses_id_index" ON "movements" USING btree ("reverses_id") WHERE "movements"."reverses_id" is not null;--> statement-breakpoint
 CREATE INDEX "price_changes_created_at_index" ON "price_changes" USING btree ("created_at");--> statement-breakpoint
@@ -359,6 +361,7 @@ CREATE INDEX "disputes_previous_session_id_index" ON "disputes" USING btree ("pr
 CREATE INDEX "disputes_unruled" ON "disputes" USING btree ("created_at") WHERE "disputes"."ruling" is null and "disputes"."resolved_at" is null;--> statement-breakpoint
 CREATE INDEX "excuses_session_id_index" ON "excuses" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "refused_entries_session_id_index" ON "refused_entries" USING btree ("session_id");--> statement-breakpoint
+CREATE INDEX "refused_entries_undismissed" ON "refused_entries" USING btree ("created_at") WHERE "refused_entries"."dismissed_at" is null;--> statement-breakpoint
 CREATE INDEX "result_changes_session_id_index" ON "result_changes" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "counts_session_id_index" ON "counts" USING btree ("session_id");--> statement-breakpoint
 CREATE INDEX "handovers_from_session_id_index" ON "handovers" USING btree ("from_session_id");--> statement-breakpoint
@@ -366,6 +369,7 @@ CREATE INDEX "payments_session_id_index" ON "payments" USING btree ("session_id"
 CREATE INDEX "payments_reference_key_index" ON "payments" USING btree ("reference_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_one_open_per_section" ON "sessions" USING btree ("section") WHERE "sessions"."state" = 'open';--> statement-breakpoint
 CREATE UNIQUE INDEX "sessions_section_ordinal_index" ON "sessions" USING btree ("section","ordinal");--> statement-breakpoint
+CREATE INDEX "sessions_section_cut_off_at_index" ON "sessions" USING btree ("section","cut_off_at");--> statement-breakpoint
 CREATE INDEX "sessions_opened_at_id_index" ON "sessions" USING btree ("opened_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_section_opened_at_id_index" ON "sessions" USING btree ("section","opened_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_state_opened_at_id_index" ON "sessions" USING btree ("state","opened_at","id");--> statement-breakpoint

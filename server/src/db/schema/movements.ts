@@ -28,7 +28,16 @@ export const movementBatches = pgTable(
     /** The sum of the lines, negative for a reversal, so that totals need not read the lines. */
     netQty: integer("net_qty").notNull(),
   },
-  (table) => [index().on(table.section, table.occurredAt)],
+  (table) => [
+    index().on(table.section, table.occurredAt),
+    index()
+      .on(table.sessionId)
+      .where(sql`${table.sessionId} is not null`),
+    check(
+      "movement_batches_assignment_session",
+      sql`(${table.type} = 'assignment') = (${table.sessionId} is not null)`,
+    ),
+  ],
 );
 
 export const movements = pgTable(

@@ -126,5 +126,10 @@ export const refusedEntries = pgTable(
     occurredAt: isoTimestamp("occurred_at").notNull(),
     dismissedAt: isoTimestamp("dismissed_at"),
   },
-  (table) => [index().on(table.sessionId)],
+  (table) => [
+    index().on(table.sessionId),
+    index("refused_entries_undismissed")
+      .on(table.createdAt)
+      .where(sql`${table.dismissedAt} is null`),
+  ],
 );

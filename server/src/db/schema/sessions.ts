@@ -51,6 +51,7 @@ export const sessions = pgTable(
       .on(table.section)
       .where(sql`${table.state} = 'open'`),
     uniqueIndex().on(table.section, table.ordinal),
+    index().on(table.section, table.cutOffAt),
     index().on(table.openedAt, table.id),
     index().on(table.section, table.openedAt, table.id),
     index().on(table.state, table.openedAt, table.id),
