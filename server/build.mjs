@@ -4,7 +4,7 @@ import { build } from "esbuild";
 const { dependencies } = JSON.parse(await readFile("package.json", "utf8"));
 
 await build({
-  entryPoints: ["src/main.ts"],
+  entryPoints: { main: "src/main.ts", cli: "src/cli/main.ts" },
   outdir: "../dist/server",
   outExtension: { ".js": ".mjs" },
   bundle: true,

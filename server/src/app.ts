@@ -3,22 +3,31 @@ import fastifyRateLimit from "@fastify/rate-limit";
 import { LIMITS } from "@fournil/domain";
 import Fastify, { type FastifyInstance } from "fastify";
 import { validatorCompiler } from "fastify-type-provider-zod";
-import { findNewestAuditTime } from "./audit/queries";
-import { ServerClock, type SystemClock } from "./clock";
+import { BackupScheduler } from "./backups/scheduler";
+import { createServerClock, type ServerClock, type SystemClock } from "./clock";
+import type { TlsCredentials } from "./config";
 import type { Database } from "./db/connection";
 import { registerAuthentication } from "./http/authentication";
-import { registerErrorHandlers } from "./http/errors";
+import { registerErrorHandlers, sendClientError, sendError } from "./http/errors";
+import { registerLineLimit } from "./http/line-limit";
 import { registerOpenApi } from "./http/openapi";
+import { registerSecurityHeaders } from "./http/security-headers";
 import { registerWebApp } from "./http/web-app";
 import { TimelineStore } from "./ledger/timeline-store";
 import { registerLiveStream } from "./live/stream";
+import { getLoggerOptions } from "./logging";
+import { DEFAULT_BACKUP_DIRECTORY } from "./paths";
 import { registerRoutes } from "./routes";
+
+/** How long a client may take to send a request, so that a stalled one frees its socket. */
+const REQUEST_TIMEOUT_MS = 120_000;
 
 declare module "fastify" {
   interface FastifyInstance {
     database: Database;
     clock: ServerClock;
     timelines: TimelineStore;
+    backups: BackupScheduler;
   }
 }
 
@@ -28,6 +37,10 @@ export type AppOptions = {
   systemClock: SystemClock;
   /** The app's web build, served under /app/. */
   webDirectory?: string;
+  /** Daily backups begin only when the caller runs `app.backups.startSchedule()`. */
+  backupDirectory?: string;
+  /** Serves HTTPS instead of HTTP. */
+  tlsCredentials?: TlsCredentials | null;
   /** Origins that may call the API from a browser. Production has none. */
   corsOrigins?: string[];
   logLevel?: string;
@@ -35,17 +48,26 @@ export type AppOptions = {
 
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { database, systemClock, webDirectory, corsOrigins, logLevel = "error" } = options;
-  const app = Fastify({ logger: { level: logLevel }, bodyLimit: LIMITS.bodyBytes });
+  const { backupDirectory = DEFAULT_BACKUP_DIRECTORY, tlsCredentials = null } = options;
+  const app: FastifyInstance = Fastify({
+    https: tlsCredentials,
+    logger: getLoggerOptions(logLevel),
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    frameworkErrors: sendError,
+    clientErrorHandler: sendClientError,
+  });
   app.decorate("database", database);
-  app.decorate("clock", new ServerClock(systemClock));
+  app.decorate("clock", await createServerClock(database, systemClock));
   app.decorate("timelines", new TimelineStore(database));
-  const newestRecordTime = await findNewestAuditTime(database);
-  if (newestRecordTime) app.clock.observeRecord(newestRecordTime);
+  app.decorate("backups", new BackupScheduler(app, backupDirectory));
+  app.addHook("onClose", () => app.backups.stopSchedule());
 
   app.setValidatorCompiler(validatorCompiler);
   // Responses are typed from their schemas and checked against them in tests, not on each request.
   app.setSerializerCompiler(() => (response) => JSON.stringify(response));
   registerErrorHandlers(app);
+  await registerSecurityHeaders(app, { isHttps: tlsCredentials !== null });
   if (corsOrigins) {
     await app.register(fastifyCors, {
       origin: corsOrigins,
@@ -55,6 +77,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   }
   await app.register(fastifyRateLimit, { global: false });
   registerAuthentication(app);
+  registerLineLimit(app);
   await registerOpenApi(app);
   await registerLiveStream(app);
   registerRoutes(app);

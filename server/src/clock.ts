@@ -1,3 +1,6 @@
+import { findNewestAuditTime } from "./audit/queries";
+import type { Queryable } from "./db/connection";
+
 /** Returns the system's time in milliseconds since the epoch. */
 export type SystemClock = () => number;
 
@@ -25,4 +28,15 @@ export class ServerClock {
       Date.parse(createdAt) - performance.now(),
     );
   }
+}
+
+/** Every write has an audit entry, so the newest entry dates the newest record. */
+export async function createServerClock(
+  database: Queryable,
+  readSystemTime: SystemClock,
+): Promise<ServerClock> {
+  const clock = new ServerClock(readSystemTime);
+  const newestRecordTime = await findNewestAuditTime(database);
+  if (newestRecordTime) clock.observeRecord(newestRecordTime);
+  return clock;
 }

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from "fastify";
 import { registerAuditRoutes } from "./audit/routes";
 import { registerAuthRoutes } from "./auth/routes";
+import { registerBackupRoutes } from "./backups/routes";
 import { registerHandoverRoutes } from "./handovers/routes";
 import { registerMovementRoutes } from "./movements/routes";
 import { registerPaymentRoutes } from "./payments/routes";
@@ -8,6 +9,7 @@ import { registerProductImportRoutes } from "./product-import/routes";
 import { registerProductRoutes } from "./products/routes";
 import { registerReportRoutes } from "./reports/routes";
 import { registerReviewRoutes } from "./review/routes";
+import { registerSealRoutes } from "./seals/routes";
 import { registerSessionRoutes } from "./sessions/routes";
 import { registerShopRoutes } from "./shop/routes";
 import { registerStockRoutes } from "./stock/routes";
@@ -30,5 +32,7 @@ export function registerRoutes(app: FastifyInstance): void {
   registerReviewRoutes(app);
   registerReportRoutes(app);
   registerAuditRoutes(app);
+  registerSealRoutes(app);
+  registerBackupRoutes(app);
   registerSystemRoutes(app);
 }

@@ -1,24 +1,40 @@
 import { createHash } from "node:crypto";
-import { desc, eq } from "drizzle-orm";
-import type { Transaction } from "../db/connection";
-import { sessionLines, sessionSeals, sessionTotals } from "../db/schema";
+import { requireFound } from "@fournil/domain";
+import { desc } from "drizzle-orm";
+import type { Queryable, Transaction } from "../db/connection";
+import { sessionSeals } from "../db/schema";
+import { readSealedContent } from "./content";
 
-/** Chains a hash of a closed session's figures to the seal of the session closed before it. */
-export async function sealSession(transaction: Transaction, sessionId: string): Promise<void> {
-  const [previous] = await transaction
+export type SealRecord = typeof sessionSeals.$inferSelect;
+
+/** `previous` is undefined for the first session ever closed. */
+export function computeSeal(previous: SealRecord | undefined, content: string): string {
+  return createHash("sha256")
+    .update(previous?.seal ?? "")
+    .update(content)
+    .digest("hex");
+}
+
+export function getNextChainIndex(previous: SealRecord | undefined): number {
+  return (previous?.chainIndex ?? 0) + 1;
+}
+
+export async function findNewestSeal(database: Queryable): Promise<SealRecord | undefined> {
+  const [newest] = await database
     .select()
     .from(sessionSeals)
     .orderBy(desc(sessionSeals.chainIndex))
     .limit(1);
-  const figures = await transaction
-    .select()
-    .from(sessionTotals)
-    .innerJoin(sessionLines, eq(sessionLines.sessionId, sessionTotals.sessionId))
-    .where(eq(sessionTotals.sessionId, sessionId));
-  const seal = createHash("sha256")
-    .update(JSON.stringify([previous?.seal, figures]))
-    .digest("hex");
-  await transaction
-    .insert(sessionSeals)
-    .values({ sessionId, chainIndex: (previous?.chainIndex ?? 0) + 1, seal });
+  return newest;
+}
+
+/** Chains a hash of a closed session's figures and records to the seal of the one closed before. */
+export async function sealSession(transaction: Transaction, sessionId: string): Promise<void> {
+  const previous = await findNewestSeal(transaction);
+  const content = await readSealedContent(transaction, sessionId);
+  await transaction.insert(sessionSeals).values({
+    sessionId,
+    chainIndex: getNextChainIndex(previous),
+    seal: computeSeal(previous, requireFound(content, `Session ${sessionId}`)),
+  });
 }

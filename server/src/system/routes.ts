@@ -1,10 +1,15 @@
 import type { FastifyInstance } from "fastify";
-import QRCode from "qrcode";
 import { addRoute } from "../http/add-route";
+import { listServerAddresses } from "./addresses";
+import { renderQrCode } from "./qr-code";
 
 export function registerSystemRoutes(app: FastifyInstance): void {
-  addRoute(app, "getServerAddresses", async (_request, { request }) => {
-    const url = `${request.protocol}://${request.host}`;
-    return { items: [{ url, qrSvg: await QRCode.toString(url, { type: "svg" }) }] };
-  });
+  addRoute(app, "getServerAddresses", async () => ({
+    items: await Promise.all(
+      listServerAddresses(app).map(async (address) => ({
+        ...address,
+        qrSvg: await renderQrCode(address.url, "svg"),
+      })),
+    ),
+  }));
 }
