@@ -6,6 +6,7 @@ export * from "./api/route-types";
 export * from "./api/routes";
 export * from "./audit-actions";
 export * from "./calendar";
+export * from "./clock-skew";
 export * from "./collections";
 export * from "./commands/context";
 export * from "./commands/corrections";

@@ -13,6 +13,7 @@ import { review } from "./review";
 import { seller } from "./seller";
 import { session } from "./session";
 import { settings } from "./settings";
+import { system } from "./system";
 import { takings } from "./takings";
 import { ui } from "./ui";
 import { users } from "./users";
@@ -33,6 +34,7 @@ export const en = {
   seller,
   session,
   settings,
+  system,
   takings,
   ui,
   users,
