@@ -1,1 +1,107 @@
-export const session = {} as const;
+export const session = {
+  handingOver: "Handing over",
+  seal: "Seal",
+  authorWithNote: "{{author}}: “{{note}}”",
+  excuseVoided: "Replaced or withdrawn",
+  period: {
+    open: "since {{from}}",
+    ended: "{{from}} to {{to}}",
+  },
+  result: {
+    soldSoFar: "Sold so far",
+    expectedSoFar: "Expected so far",
+    itemCount_one: "{{quantity}} item",
+    itemCount_other: "{{quantity}} items",
+    shortfallRate: "{{rate}} of expected",
+    surplusDetail: "Collected above expected",
+    balanced: "Nothing missing",
+    balancedDetail: "The takings match what was sold",
+    excused: "Excused",
+    remainingShortfall: "Still missing",
+  },
+  explanation: {
+    title: "How this was worked out",
+    introduction:
+      "What left the shelf and was not returned counts as sold. Its value is the expected amount.",
+    openIntroduction:
+      "The session is still open. These figures rest on each product’s latest count.",
+    products: "Sold, product by product",
+    noProducts: "No product was held in this session",
+    noMatch: "No product has that name",
+  },
+  sum: {
+    found_one: "{{quantity}} found",
+    found_other: "{{quantity}} found",
+    received_one: "{{quantity}} received",
+    received_other: "{{quantity}} received",
+    returned_one: "{{quantity}} returned",
+    returned_other: "{{quantity}} returned",
+    left_one: "{{quantity}} left",
+    left_other: "{{quantity}} left",
+    sold_one: "{{quantity}} sold",
+    sold_other: "{{quantity}} sold",
+  },
+  remarks: {
+    correction: {
+      incoming: "Found was corrected from {{from}} to {{to}} by {{author}}",
+      outgoing: "Left was corrected from {{from}} to {{to}} by {{author}}",
+      price: "The price was corrected from {{from}} to {{to}} by {{author}}",
+    },
+    ruling: {
+      incoming: "Found is {{to}}, not {{from}}: {{admin}} ruled that {{name}}’s count was right.",
+      outgoing: "Left is {{to}}, not {{from}}: {{admin}} ruled that {{name}}’s count was right.",
+    },
+    lateDelivery:
+      "Found is {{to}}, not the {{from}} signed: that count included a delivery that was booked late, which is under received and is not charged twice.",
+    unruledDispute: "{{name}} counted {{quantity}}. The figure above stands until the ruling.",
+    priceChange:
+      "The price went from {{from}} to {{to}} at {{time}}. Stock held then and sold by the next count keeps the old price.",
+    countError: "Count error: more is left than was found and received.",
+  },
+  changes: {
+    title: "Changed after signing",
+    sameAmounts: "The amounts did not change.",
+    causes: {
+      late_movement: "A delivery or return was booked late",
+      movement_correction: "A delivery or return was corrected",
+      payment: "Takings were added or edited",
+      ruling: "A dispute was ruled on",
+      count_correction: "A count was corrected",
+      price_correction: "A price was corrected",
+      excuse: "The excused amount changed",
+    },
+  },
+  disputes: {
+    title: "Disputes",
+    counts: "{{outgoingName}} left {{outgoingQty}}, {{incomingName}} found {{incomingQty}}.",
+    countsWithReturn:
+      "{{outgoingName}} left {{outgoingQty}}, less {{returnedQty}} returned since. {{incomingName}} found {{incomingQty}}.",
+    unruled: "Waiting for the ruling",
+    sellerWasRight: "{{name}}’s count was right",
+    loss: "Both were right: the shop’s loss",
+    possibleEffect:
+      "Your figure stands for now. If the other count is upheld: {{amount}} expected.",
+    effect: "Your expected amount changed by {{amount}}.",
+    noEffect: "Your result does not change.",
+  },
+  queries: {
+    title: "Delivery queries",
+    claim: "{{claimed}} came, not {{booked}}",
+    unanswered: "Waiting for the answer",
+    upheld: "Upheld: corrected to {{claimed}}",
+    declined: "Turned down: {{booked}} stands",
+  },
+  slip: {
+    action: "Print or share the slip",
+    title: "Handover slip",
+    outgoingSeller: "Outgoing salesperson",
+    incomingSeller: "Incoming salesperson",
+    witness: "Witness",
+    notSignedYet: "Not signed yet",
+    noSuccessor: "Nobody took over",
+    state: "State",
+    result: "Result",
+    issuedAt: "Figures as of {{time}}",
+    failed: "The slip could not be printed or shared. Try again.",
+  },
+} as const;

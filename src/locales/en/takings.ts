@@ -1,1 +1,50 @@
-export const takings = {} as const;
+export const takings = {
+  title: "Takings",
+  form: {
+    title: "Record takings",
+    editTitle: "Edit takings",
+    subtitle: "Leave the change float out",
+    method: "Payment method",
+    amount: "Amount",
+    editHint: "The old figure, {{amount}}, stays in the list, struck out. Enter 0 to cancel it.",
+    reference: "Reference (optional)",
+    totalAfter: "Total takings will be",
+    lateEntry: "Your count is already signed. The administrator will see that this came after it.",
+    unchanged: "Nothing has been changed yet.",
+    save: "Save takings",
+  },
+  counter: {
+    title: "Count notes and coins",
+    count: "How many of {{denomination}}",
+  },
+  warnings: {
+    title: "Is this right?",
+    repeatedReference: "The reference {{reference}} has been recorded before.",
+    exceedsSales:
+      "Takings would be {{total}}, but all that could have been sold is worth {{limit}}.",
+    confirm: "Save anyway",
+    cancel: "Check again",
+  },
+  saved: {
+    accepted: "{{amount}} recorded",
+    pending: "{{amount}} saved on this phone, to be sent",
+  },
+  list: {
+    empty: "No takings recorded.",
+    edit: "Edit {{method}}, {{amount}}",
+    add: "Add takings",
+    replaced: "Replaced",
+    reference: "Ref. {{reference}}",
+    repeatedReference: "Reference seen before",
+  },
+  empty: {
+    title: "No takings yet",
+    description: "Record cash and mobile money as you go, so that nothing is forgotten at the end.",
+  },
+  offDuty: {
+    title: "You are not on duty",
+    description:
+      "Takings belong to a session. To add to one that has ended, open it under My sessions.",
+    action: "See my sessions",
+  },
+} as const;

@@ -1,0 +1,36 @@
+import type { SessionView } from "@fournil/domain";
+import type { ReactElement } from "react";
+
+import { ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
+
+import { describeAuthorship } from "./describeLine";
+import { useSessionWording } from "./useSessionWording";
+
+export function ExcuseList({ excuses }: Pick<SessionView, "excuses">): ReactElement | null {
+  const wording = useSessionWording();
+  const { t } = wording;
+  // An entry of 0 only withdraws the excuse that it replaces.
+  const grantedExcuses = excuses.filter(({ amount }) => amount > 0);
+  if (grantedExcuses.length === 0) return null;
+
+  return (
+    <>
+      <SectionHeading title={t("result.excused")} />
+      <RowGroup testID="excuse-list">
+        {grantedExcuses.map((excuse) => (
+          <ListRow
+            key={excuse.id}
+            title={t(`common:excuseReasons.${excuse.reason}`)}
+            subtitle={excuse.isVoided ? t("excuseVoided") : describeAuthorship(wording, excuse)}
+            strikethrough={excuse.isVoided}
+            right={
+              <Text weight="semibold" tabular strikethrough={excuse.isVoided}>
+                {wording.formatMoney(excuse.amount)}
+              </Text>
+            }
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

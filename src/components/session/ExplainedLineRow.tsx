@@ -1,0 +1,49 @@
+import type { ExplainedLine, SessionLine } from "@fournil/domain";
+import { memo, type ReactElement } from "react";
+import { Pressable, View } from "react-native";
+
+import { Text } from "@/components/ui";
+
+import { describeLineSum, describeRemark } from "./describeLine";
+import type { SessionWording } from "./useSessionWording";
+
+interface ExplainedLineRowProps extends ExplainedLine {
+  wording: SessionWording;
+  onPress?: (line: SessionLine) => void;
+}
+
+export const ExplainedLineRow = memo(function ExplainedLineRow({
+  line,
+  remarks,
+  wording,
+  onPress,
+}: ExplainedLineRowProps): ReactElement {
+  const content = (
+    <View className="gap-1 px-3.5 py-3" testID="explained-line">
+      <View className="flex-row items-start gap-3">
+        <Text weight="semibold" className="flex-1">
+          {wording.getProductName(line.productId)}
+          <Text variant="caption" tone="muted">
+            {` · ${wording.formatMoney(line.unitPrice)}`}
+          </Text>
+        </Text>
+        <Text weight="bold" align="right" tabular>
+          {wording.formatMoney(line.expected)}
+        </Text>
+      </View>
+      <Text variant="label">{describeLineSum(wording, line)}</Text>
+      {remarks.map((remark, index) => (
+        <Text key={index} variant="caption" tone="warning">
+          {describeRemark(wording, remark)}
+        </Text>
+      ))}
+    </View>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Pressable role="button" onPress={() => onPress(line)} className="active:opacity-70">
+      {content}
+    </Pressable>
+  );
+});

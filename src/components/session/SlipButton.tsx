@@ -1,0 +1,87 @@
+import Printer from "lucide-react-native/icons/printer";
+import Share2 from "lucide-react-native/icons/share-2";
+import { useState, type ReactElement } from "react";
+
+import { Button, Dialog, showToast } from "@/components/ui";
+import { getServerNow, useShop } from "@/hooks/api";
+import { useLanguage } from "@/locales";
+import {
+  CAN_SHARE_DOCUMENTS,
+  printDocument,
+  renderPage,
+  shareDocument,
+  type SafeHtml,
+} from "@/services/print";
+
+import { renderSlipBody, type SlipSession } from "./renderSlip";
+import { useSessionPeriod } from "./useSessionPeriod";
+import { useSessionWording } from "./useSessionWording";
+
+type SlipAction = "print" | "share";
+
+/** A phone offers printing and sharing. A browser's print dialog has both, so it opens at once. */
+export function SlipButton({ session }: { session: SlipSession }): ReactElement {
+  const wording = useSessionWording();
+  const { t, formatDay, formatDayAndTime } = wording;
+  const formatPeriod = useSessionPeriod();
+  const language = useLanguage();
+  const { businessName } = useShop().settings;
+  const [isDialogVisible, setIsDialogVisible] = useState(false);
+  const [runningAction, setRunningAction] = useState<SlipAction | null>(null);
+
+  function renderSlip(): SafeHtml {
+    const sectionName = t(`common:sections.${session.section}`);
+    return renderPage({
+      format: "slip",
+      language,
+      businessName,
+      title: t("slip.title"),
+      subtitle: `${sectionName} · ${formatDay(session.openedAt, "date")} · ${formatPeriod(session)}`,
+      body: renderSlipBody(wording, session),
+      footer: t("slip.issuedAt", { time: formatDayAndTime(getServerNow(), "date") }),
+    });
+  }
+
+  async function runAction(action: SlipAction): Promise<void> {
+    setRunningAction(action);
+    try {
+      if (action === "print") await printDocument(renderSlip());
+      else await shareDocument(renderSlip(), t("slip.title"));
+    } catch {
+      showToast(t("slip.failed"), "error");
+    }
+    setRunningAction(null);
+    setIsDialogVisible(false);
+  }
+
+  return (
+    <>
+      <Button
+        label={t("slip.action")}
+        icon={Printer}
+        variant="outline"
+        onPress={() => (CAN_SHARE_DOCUMENTS ? setIsDialogVisible(true) : runAction("print"))}
+      />
+      <Dialog
+        visible={isDialogVisible}
+        title={t("slip.title")}
+        onClose={() => setIsDialogVisible(false)}
+      >
+        <Button
+          label={t("common:print")}
+          icon={Printer}
+          variant="outline"
+          loading={runningAction === "print"}
+          onPress={() => runAction("print")}
+        />
+        <Button
+          label={t("common:share")}
+          icon={Share2}
+          variant="outline"
+          loading={runningAction === "share"}
+          onPress={() => runAction("share")}
+        />
+      </Dialog>
+    </>
+  );
+}

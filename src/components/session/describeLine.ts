@@ -1,0 +1,89 @@
+import type { Correction, CountSide, DisputeView, LineRemark, SessionLine } from "@fournil/domain";
+
+import type { SessionWording } from "./useSessionWording";
+
+/** "10 found + 50 received − 5 returned − 15 left = 40 sold × 150" */
+export function describeLineSum(wording: SessionWording, line: SessionLine): string {
+  const { t, formatAmount, formatQuantity } = wording;
+  const describeTerm = (
+    term: "found" | "received" | "returned" | "left" | "sold",
+    count: number,
+  ): string => t(`sum.${term}`, { count, quantity: formatQuantity(count) });
+
+  const terms = [describeTerm("found", line.incoming)];
+  if (line.assigned > 0) terms.push(`+ ${describeTerm("received", line.assigned)}`);
+  if (line.returned > 0) terms.push(`− ${describeTerm("returned", line.returned)}`);
+  terms.push(`− ${describeTerm("left", line.stock)}`, `= ${describeTerm("sold", line.sold)}`);
+  const quantitySum = terms.join(" ");
+
+  const [firstTier] = line.priceTiers;
+  if (firstTier && line.priceTiers.length === 1) {
+    return `${quantitySum} × ${formatAmount(firstTier.unitPrice)}`;
+  }
+  const tiers = line.priceTiers.map(
+    ({ qty, unitPrice }) => `${formatQuantity(qty)} × ${formatAmount(unitPrice)}`,
+  );
+  return `${quantitySum} (${tiers.join(" + ")})`;
+}
+
+/** "Pauline, Thu 7 Jan, 15:20: “Recounted together”" */
+export function describeAuthorship(
+  { t, getStaffName, formatDayAndTime }: SessionWording,
+  record: { createdBy: string | null; createdAt: string; note?: string | null },
+): string {
+  const author = `${getStaffName(record.createdBy)}, ${formatDayAndTime(record.createdAt)}`;
+  return record.note ? t("authorWithNote", { author, note: record.note }) : author;
+}
+
+function describeCorrection(wording: SessionWording, correction: Correction): string {
+  const { field, previousValue, value } = correction;
+  const formatValue = field === "price" ? wording.formatMoney : wording.formatQuantity;
+  return wording.t(`remarks.correction.${field}`, {
+    from: formatValue(previousValue),
+    to: formatValue(value),
+    author: describeAuthorship(wording, correction),
+  });
+}
+
+/** The count on the other side of `dispute` from `side`, and who signed it. */
+function getOpposingCount(
+  dispute: DisputeView,
+  side: CountSide,
+): { sellerId: string; qty: number } {
+  return side === "incoming"
+    ? { sellerId: dispute.outgoingSellerId, qty: dispute.outgoingQty }
+    : { sellerId: dispute.incomingSellerId, qty: dispute.incomingQty };
+}
+
+export function describeRemark(wording: SessionWording, remark: LineRemark): string {
+  const { t, formatMoney, formatQuantity, formatTime, getStaffName } = wording;
+  switch (remark.kind) {
+    case "correction":
+      return describeCorrection(wording, remark.correction);
+    case "late_delivery":
+      return t("remarks.lateDelivery", {
+        from: formatQuantity(remark.signedQty),
+        to: formatQuantity(remark.qty),
+      });
+    case "ruling":
+      return t(`remarks.ruling.${remark.side}`, {
+        from: formatQuantity(remark.previousQty),
+        to: formatQuantity(remark.qty),
+        admin: getStaffName(remark.dispute.ruledBy),
+        name: getStaffName(getOpposingCount(remark.dispute, remark.side).sellerId),
+      });
+    case "unruled_dispute": {
+      const { sellerId, qty } = getOpposingCount(remark.dispute, remark.side);
+      const values = { name: getStaffName(sellerId), quantity: formatQuantity(qty) };
+      return t("remarks.unruledDispute", values);
+    }
+    case "price_change":
+      return t("remarks.priceChange", {
+        from: formatMoney(remark.priceChange.oldPrice),
+        to: formatMoney(remark.priceChange.newPrice),
+        time: formatTime(remark.priceChange.createdAt),
+      });
+    case "count_error":
+      return t("remarks.countError");
+  }
+}
