@@ -14,6 +14,7 @@ import { LOGINS } from "../../dev/demo/logins";
 import { createStandIn } from "../../dev/stand-in/client";
 import { StandInShop } from "../../dev/stand-in/shop";
 import { buildReceipt, buildReturn } from "../unit/support/writes";
+import { resetDevice } from "./support/resetDevice";
 
 const FIRST_ADDRESS = "http://127.0.0.1:4780";
 const SECOND_ADDRESS = "http://127.0.0.2:4780";
@@ -81,9 +82,7 @@ function getDisplayedQty() {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  signOut();
-  useServerStore.setState({ server: null });
-  await AsyncStorage.clear();
+  await resetDevice();
   standIn = createStandIn();
   clientsByAddress = { [FIRST_ADDRESS]: standIn.client };
   await startApp();

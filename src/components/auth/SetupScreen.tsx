@@ -18,7 +18,7 @@ import { useZodForm } from "@/hooks/useZodForm";
 import { getDeviceTimeZone, listTimeZoneOptions } from "@/utils/timeZones";
 
 import { AuthScreen } from "./AuthScreen";
-import { LinkChip } from "./LinkChip";
+import { LinkBadge } from "./LinkBadge";
 
 export function SetupScreen(): ReactElement {
   const { t } = useTranslation(["auth", "common"]);
@@ -51,7 +51,7 @@ export function SetupScreen(): ReactElement {
       compact
       title={t("setup.title")}
       subtitle={t("setup.subtitle")}
-      status={<LinkChip />}
+      status={<LinkBadge />}
     >
       <FormTextField
         control={control}

@@ -10,7 +10,7 @@ import { useAccountStore } from "@/stores/accountStore";
 import { useServerStore } from "@/stores/serverStore";
 
 import { AuthScreen } from "./AuthScreen";
-import { LinkChip } from "./LinkChip";
+import { LinkBadge } from "./LinkBadge";
 import { PinForm } from "./PinForm";
 import { RecentUsernames } from "./RecentUsernames";
 
@@ -46,7 +46,7 @@ export function SignInScreen(): ReactElement {
   }
 
   return (
-    <AuthScreen title={t("signIn.title")} subtitle={businessName} status={<LinkChip />}>
+    <AuthScreen title={t("signIn.title")} subtitle={businessName} status={<LinkBadge />}>
       {wasTokenRejected && <Notice>{t("errors:codes.unauthenticated")}</Notice>}
       <View>
         <TextField

@@ -1,6 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AppState, Keyboard, View } from "react-native";
 
+import { DialogsHiddenContext } from "@/components/ui";
 import { useOptionalAccount } from "@/hooks/api";
 import { IDLE_RESOLUTION_MS, lockIfIdle, recordActivity, useIdleStore } from "@/stores/idleStore";
 
@@ -35,7 +36,7 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
         className={isLocked ? "hidden" : "flex-1"}
         onTouchStart={isAdmin ? recordActivity : undefined}
       >
-        {children}
+        <DialogsHiddenContext value={isLocked}>{children}</DialogsHiddenContext>
       </View>
       {isLocked && <LockScreen />}
     </>
