@@ -1,5 +1,5 @@
 // Named re-exports only: with inline requires, each module is then evaluated on its first use.
-export type { DayRange } from "./calendar/calendarDays";
+export { getMonth, type DayRange } from "./calendar/calendarDays";
 export { DayPickerDialog } from "./calendar/DayPickerDialog";
 export { MonthNavigator } from "./calendar/MonthNavigator";
 export { RangePickerDialog } from "./calendar/RangePickerDialog";
