@@ -1,1 +1,62 @@
-export const users = {} as const;
+export const users = {
+  title: "Users",
+  activeCount_one: "{{count}} active account",
+  activeCount_other: "{{count}} active accounts",
+  add: "Add a user",
+  noStaff: "Add your clerk and your salespeople, so that each signs in with their own PIN.",
+  noSelection: {
+    title: "Choose a user",
+    hint: "Change their role, reset their PIN or lift a lock.",
+  },
+  badges: {
+    inactive: "Inactive",
+    locked: "Locked",
+    self: "You",
+  },
+  newUser: "New user",
+  name: "Name",
+  usernameHint: "Typed to sign in. Capitals make no difference.",
+  usernameTaken: "Someone already has this username.",
+  role: "Role",
+  roleHints: {
+    admin: "Sees everything, sets prices and closes sessions.",
+    clerk: "Books receipts and returns.",
+    seller: "Counts the shelf and records takings.",
+  },
+  ownDemotion: "You will lose access to the administrator’s screens.",
+  saved: "{{name}}’s account saved",
+  accessRestored: "{{name}} can sign in again",
+  accessRevoked: "{{name}} can no longer sign in",
+  pin: {
+    lengthRange: "{{min}} to {{max}} digits",
+    exactLength: "{{max}} digits",
+    invalid: "Enter {{length}}.",
+    hint: "{{length}}. They can change it in their profile.",
+    reset: "Reset PIN",
+    resetHint: "Leave empty to keep the current PIN. A new one has {{length}}.",
+    changeOwn: "Change your own PIN in your profile.",
+  },
+  adminPin: {
+    title: "Confirm with your own PIN",
+    makeAdmin:
+      "{{name}} will be an administrator, with the same powers as you. Enter your PIN to allow it.",
+    resetPin: "{{name}} will be signed out everywhere, and will need the new PIN.",
+  },
+  lock: {
+    until: "Locked until {{time}}.",
+    cause: "Too many wrong PINs.",
+    unlock: "Lift the lock",
+  },
+  deactivate: {
+    status: "When someone leaves the shop, deactivate their account. Their records stay.",
+    label: "Deactivate",
+    title: "Deactivate {{name}}?",
+    description: "This signs them out everywhere. You can reactivate the account later.",
+  },
+  reactivate: {
+    status: "This account is deactivated, and cannot sign in.",
+    label: "Reactivate",
+    title: "Reactivate {{name}}?",
+    description: "They will be able to sign in with their PIN again.",
+  },
+} as const;

@@ -1,4 +1,124 @@
 import type { products as english } from "../en/products";
 import type { Translation } from "../translation";
 
-export const products: Translation<typeof english> = {};
+export const products: Translation<typeof english> = {
+  title: "Produits",
+  activeCount_one: "{{count}} produit en vente",
+  activeCount_other: "{{count}} produits en vente",
+  add: "Ajouter un produit",
+  search: "Rechercher un produit",
+  inactive: "Inactif",
+  empty: {
+    title: "Ajoutez votre premier produit",
+    hint: "Saisissez vos produits un par un, ou importez le tarif que vous avez déjà.",
+  },
+  noMatch: {
+    title: "Aucun produit trouvé",
+    hint: "Essayez un autre mot ou un autre rayon.",
+  },
+  noSelection: {
+    title: "Choisissez un produit",
+    hint: "Modifiez son prix ou consultez les précédents.",
+  },
+  newProduct: "Nouveau produit",
+  name: "Nom",
+  unitPrice: "Prix unitaire",
+  active: "Actif",
+  activeHint: "Proposé aux inventaires et aux réceptions.",
+  priceChangeNotice:
+    "Un comptage rapide sera demandé au vendeur en service. Ce qui est vendu d’ici là garde l’ancien prix.",
+  duplicate: "Ce rayon a déjà un produit de ce nom à ce prix.",
+  saveAndAddAnother: "Enregistrer et en ajouter un autre",
+  saved: "Produit « {{name}} » enregistré",
+  history: {
+    title: "Historique des prix",
+    empty: "Le prix n’a jamais changé.",
+  },
+  order: {
+    title: "Ordre du rayon",
+    subtitle: "Les inventaires suivent cet ordre",
+    instructions: "Touchez les produits dans l’ordre du rayon, puis choisissez où les placer.",
+    sortByName: "Trier de A à Z",
+    sortByPrice: "Trier par prix",
+    selectedCount_one: "{{count}} sélectionné",
+    selectedCount_other: "{{count}} sélectionnés",
+    clearSelection: "Désélectionner",
+    insert: "Placer avant",
+    insertBefore: "Placer avant {{name}}, {{price}}",
+    moveToStart: "Au début",
+    moveToEnd: "À la fin",
+    undo: "Annuler le dernier déplacement",
+    saved: "Ordre du rayon enregistré",
+  },
+  import: {
+    title: "Importer un tarif",
+    shortTitle: "Importer",
+    instructions:
+      "Choisissez un fichier Excel (xlsx) ou CSV, avec un produit par ligne et les prix en {{currency}}, comme ceci :",
+    priceHeader: "Prix",
+    headersHint:
+      "Les en-têtes peuvent être en français ou en anglais, et la colonne du rayon est facultative.",
+    limits: "Au plus {{megabytes}} Mo, {{rowCount}} lignes et {{columnCount}} colonnes.",
+    previewHint:
+      "Vous vérifiez la liste avant d’enregistrer. L’import ajoute des produits et ne modifie aucun prix.",
+    selectFile: "Choisir un fichier",
+    selectAnotherFile: "Choisir un autre fichier",
+    sheet: "Feuille",
+    sheetHint: "Ce fichier a plusieurs feuilles. Elles s’importent une par une.",
+    selectColumns: "Choisir les colonnes",
+    columns: {
+      nameColumn: "Colonne des noms",
+      priceColumn: "Colonne des prix",
+      sectionColumn: "Colonne des rayons",
+    },
+    columnNumber: "Colonne {{number}}",
+    noColumn: "Aucune",
+    defaultSection: "Rayon des lignes qui n’en ont pas",
+    rows: "Lignes du fichier",
+    row: "Ligne {{number}}",
+    tabs: {
+      products_one: "{{count}} nouveau",
+      products_other: "{{count}} nouveaux",
+      problems_one: "{{count}} à corriger",
+      problems_other: "{{count}} à corriger",
+      duplicates_one: "{{count}} doublon",
+      duplicates_other: "{{count}} doublons",
+    },
+    problemCount_one: "{{count}} ligne à corriger ne sera pas importée.",
+    problemCount_other: "{{count}} lignes à corriger ne seront pas importées.",
+    noNewProducts: "Aucun nouveau produit à importer.",
+    submit_one: "Importer {{count}} produit",
+    submit_other: "Importer {{count}} produits",
+    created_one: "{{count}} produit ajouté",
+    created_other: "{{count}} produits ajoutés",
+    createdHint: "Les nouveaux produits sont à la fin du rayon, dans l’ordre du fichier.",
+    showProducts: "Voir les produits",
+    fileErrors: {
+      encoding:
+        "Le texte de ce fichier est illisible. Dans Excel, choisissez Enregistrer sous, puis « CSV UTF-8 » ou « Classeur Excel ».",
+      format:
+        "Ce fichier est illisible. Enregistrez-le comme classeur Excel (xlsx) sans mot de passe, ou en « CSV UTF-8 ».",
+      rows: "Aucune ligne de produit n’a été trouvée.",
+      size: "Ce fichier est trop volumineux. Copiez le tarif seul dans un nouveau fichier.",
+    },
+    problems: {
+      columns_unknown: "Indiquez la colonne des noms et celle des prix.",
+      unmatched_quote: "Un guillemet n’est pas fermé, ce qui peut masquer les lignes suivantes.",
+      extra_cells:
+        "« {{value}} » a une cellule en trop. Cherchez une virgule ou un point-virgule mal placé.",
+      total_row: "« {{value}} » ressemble à un total, pas à un produit.",
+      name_missing: "Le nom manque.",
+      name_too_long: "« {{value}} » dépasse {{maxLength}} caractères.",
+      name_invalid: "« {{value}} » contient un caractère illisible.",
+      price_missing: "« {{value}} » n’a pas de prix.",
+      price_invalid: "« {{value}} » n’est pas un prix dans la devise de la boutique.",
+      price_ambiguous:
+        "« {{value}} » peut se lire de deux façons. Écrivez-le sans séparateur de milliers.",
+      price_too_precise: "« {{value}} » a plus de décimales que la devise de la boutique.",
+      price_out_of_range: "« {{value}} » n’est pas entre 0 et {{maxPrice}}.",
+      section_missing: "« {{value}} » n’a pas de rayon. Choisissez-en un plus haut.",
+      repeated_row: "« {{value}} » figure déjà plus haut dans le fichier, au même prix.",
+      product_exists: "La boutique a déjà « {{value}} » à ce prix.",
+    },
+  },
+};

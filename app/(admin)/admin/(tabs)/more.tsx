@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { MoreScreen as default } from "@/components/admin/MoreScreen";

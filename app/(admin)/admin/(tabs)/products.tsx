@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { ProductsScreen as default } from "@/components/products/ProductsScreen";

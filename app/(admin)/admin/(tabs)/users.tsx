@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { UsersScreen as default } from "@/components/users/UsersScreen";

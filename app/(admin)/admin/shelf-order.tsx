@@ -1,0 +1,1 @@
+export { ShelfOrderScreen as default } from "@/components/products/ShelfOrderScreen";
