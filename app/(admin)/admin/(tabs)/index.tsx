@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { DashboardScreen as default } from "@/components/dashboard/DashboardScreen";

@@ -1,0 +1,1 @@
+export { BlankSheetScreen as default } from "@/components/reports/blank-sheet/BlankSheetScreen";

@@ -1,0 +1,1 @@
+export { ProductTotalsScreen as default } from "@/components/dashboard/ProductTotalsScreen";

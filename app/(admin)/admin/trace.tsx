@@ -1,0 +1,1 @@
+export { TraceScreen as default } from "@/components/reports/trace/TraceScreen";

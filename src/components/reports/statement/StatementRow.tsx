@@ -1,0 +1,50 @@
+import type { SessionSummary } from "@fournil/domain";
+import type { ReactElement } from "react";
+
+import { Badge, ListRow, type Tone } from "@/components/ui";
+
+import { joinDetails } from "../joinDetails";
+import { openSessionReview } from "../openSessionReview";
+import { useReportWording, type ReportWording } from "../useReportWording";
+import { formatSessionHours } from "./statement";
+
+function describeResult(
+  { t, formatAmount }: ReportWording,
+  { state, totals }: SessionSummary,
+): { label: string; tone: Tone } {
+  if (state === "open") return { label: t("result.onDuty"), tone: "neutral" };
+  if (totals.shortfall > 0) {
+    return {
+      label: t("result.shortfall", { amount: formatAmount(totals.shortfall) }),
+      tone: "danger",
+    };
+  }
+  if (totals.surplus > 0) {
+    return { label: t("result.surplus", { amount: formatAmount(totals.surplus) }), tone: "info" };
+  }
+  return { label: t("result.noShortfall"), tone: "good" };
+}
+
+export function StatementRow({ session }: { session: SessionSummary }): ReactElement {
+  const wording = useReportWording();
+  const { t, formatDay, formatMoney, formatAmount } = wording;
+  const { expected, excused } = session.totals;
+  const status = joinDetails(
+    formatSessionHours(wording, session),
+    t(`common:sessionStates.${session.state}`),
+  );
+  const amounts = joinDetails(
+    t("result.sold", { amount: formatMoney(expected) }),
+    excused > 0 && t("result.excused", { amount: formatAmount(excused) }),
+  );
+
+  return (
+    <ListRow
+      title={formatDay(session.openedAt)}
+      subtitle={`${status}\n${amounts}`}
+      right={<Badge {...describeResult(wording, session)} />}
+      onPress={() => openSessionReview(session.id)}
+      testID="statement-session"
+    />
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import { Notice, StatTile, useIsWideLayout } from "@/components/ui";
+
+import { useReportWording } from "../useReportWording";
+import { describeUnclosedSessions, type Statement } from "./statement";
+
+export function StatementTotals({ statement }: { statement: Statement }): ReactElement {
+  const wording = useReportWording();
+  const { t, formatMoney, formatPercent, formatQuantity } = wording;
+  const isWide = useIsWideLayout();
+  const { totals } = statement;
+  const unclosedMessage = describeUnclosedSessions(wording, statement);
+  const pairClass = isWide ? "flex-1 flex-row gap-2" : "flex-row gap-2";
+
+  return (
+    <>
+      <View className={isWide ? "flex-row gap-2" : "gap-2"} testID="statement-totals">
+        <View className={pairClass}>
+          <StatTile
+            label={t("common:sold")}
+            value={formatMoney(totals.soldValue)}
+            caption={t("statement.unitCount", {
+              count: totals.soldQty,
+              qty: formatQuantity(totals.soldQty),
+            })}
+          />
+          <StatTile
+            label={t("statement.shortfalls")}
+            value={formatMoney(totals.shortfall)}
+            caption={t("statement.rate", { rate: formatPercent(totals.shortfallRate) })}
+            tone={totals.shortfall > 0 ? "danger" : "good"}
+          />
+        </View>
+        <View className={pairClass}>
+          <StatTile
+            label={t("statement.excused")}
+            value={formatMoney(totals.excused)}
+            caption={t("statement.notExcusedAmount", {
+              amount: formatMoney(totals.remainingShortfall),
+            })}
+          />
+          <StatTile
+            label={t("statement.surpluses")}
+            value={formatMoney(totals.surplus)}
+            caption={t("statement.summedApart")}
+            tone={totals.surplus > 0 ? "info" : "neutral"}
+          />
+        </View>
+      </View>
+      {unclosedMessage && <Notice tone="neutral">{unclosedMessage}</Notice>}
+    </>
+  );
+}

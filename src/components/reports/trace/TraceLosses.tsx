@@ -1,0 +1,48 @@
+import type { TraceSummary } from "@fournil/domain";
+import type { ReactElement } from "react";
+
+import { ListRow, Notice, RowGroup, SectionHeading } from "@/components/ui";
+
+import { joinDetails } from "../joinDetails";
+import { openSessionReview } from "../openSessionReview";
+import { useReportWording } from "../useReportWording";
+import { describeDispute } from "./describeEntry";
+
+export function TraceLosses({ summary }: { summary: TraceSummary }): ReactElement {
+  const wording = useReportWording();
+  const { t, formatDayAndTime, formatQuantity } = wording;
+  const { lossCount, largestLosses } = summary;
+  if (lossCount === 0) return <Notice tone="good">{t("trace.noLosses")}</Notice>;
+
+  const shownCount = largestLosses.length;
+  return (
+    <>
+      <SectionHeading
+        title={t("trace.losses")}
+        detail={
+          shownCount < lossCount
+            ? t("trace.largestLosses", {
+                shownCount: formatQuantity(shownCount),
+                lossCount: formatQuantity(lossCount),
+              })
+            : undefined
+        }
+      />
+      <RowGroup testID="trace-losses">
+        {largestLosses.map((loss) => {
+          const { title, icon, tone, actors } = describeDispute(wording, loss);
+          return (
+            <ListRow
+              key={loss.id}
+              icon={icon}
+              iconTone={tone}
+              title={title}
+              subtitle={joinDetails(formatDayAndTime(loss.occurredAt, "date"), actors)}
+              onPress={() => openSessionReview(loss.sessionId)}
+            />
+          );
+        })}
+      </RowGroup>
+    </>
+  );
+}

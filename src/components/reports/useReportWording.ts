@@ -1,0 +1,16 @@
+import type { TFunction } from "i18next";
+import { useTranslation } from "react-i18next";
+
+import { useShop, type ShopDetails } from "@/hooks/api/useShop";
+import { useFormat, type Formatters } from "@/hooks/useFormat";
+
+/** What a function outside React needs to put a report into words. */
+export interface ReportWording extends Formatters, Pick<ShopDetails, "getStaffName"> {
+  t: TFunction<["reports", "common"]>;
+}
+
+export function useReportWording(): ReportWording {
+  const { t } = useTranslation(["reports", "common"]);
+  const { getStaffName } = useShop();
+  return { ...useFormat(), t, getStaffName };
+}
