@@ -36,6 +36,7 @@ export * from "./pin-lock";
 export * from "./price-list";
 export * from "./product-rules";
 export * from "./text";
+export * from "./views/count-preview";
 export * from "./views/device-ledger";
 export * from "./views/disputes";
 export * from "./views/explanation";

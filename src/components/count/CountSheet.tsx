@@ -27,8 +27,8 @@ export interface CountSheetProps extends SheetRules, SheetCommandOptions {
   onBack: () => void;
   /** Fixed content between the title and the progress. */
   header?: ReactNode;
-  /** The label of the row that lists `foldedProducts`. */
-  foldedLabel: string;
+  /** The label of the row that lists `foldedProducts`. Defaults to "14 other products". */
+  foldedLabel?: string;
   finishLabel: string;
   zeroKey: ZeroKey;
   /** Gives each counted line a "Sold one" button. */

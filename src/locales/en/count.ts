@@ -1,4 +1,5 @@
 export const count = {
+  title: "Count",
   sheet: {
     saved: "saved on this phone",
     startedAgo: "started {{age}}",
@@ -117,11 +118,10 @@ export const count = {
       outgoing: "Outgoing count started {{age}}. Continue it.",
       check: "Handover check started {{age}}. Continue it.",
     },
+    unsigned: "The count finished at {{time}} is not signed yet.",
     conflictingOpening: "Your opening met a session still open. Use your count to take over.",
+    retryOpening: "The session that blocked your opening has ended. Send your opening again.",
     incompleteOpening: "Your opening count is missing some products. Add them.",
   },
-  unavailable: {
-    title: "Nothing to count",
-    description: "Your home screen shows the next step.",
-  },
+  unavailable: "There is nothing to count here now.",
 } as const;

@@ -2,6 +2,7 @@ import type { count as english } from "../en/count";
 import type { Translation } from "../translation";
 
 export const count: Translation<typeof english> = {
+  title: "Inventaire",
   sheet: {
     saved: "gardé sur ce téléphone",
     startedAgo: "commencé {{age}}",
@@ -120,12 +121,11 @@ export const count: Translation<typeof english> = {
       outgoing: "Inventaire de sortie commencé {{age}}. Reprenez-le.",
       check: "Vérification commencée {{age}}. Reprenez-la.",
     },
+    unsigned: "L’inventaire terminé à {{time}} n’est pas encore signé.",
     conflictingOpening:
       "Un autre service était encore ouvert. Utilisez votre inventaire pour prendre la relève.",
+    retryOpening: "Le service qui bloquait votre ouverture est terminé. Renvoyez-la.",
     incompleteOpening: "Il manque des produits à votre inventaire d’entrée. Ajoutez-les.",
   },
-  unavailable: {
-    title: "Rien à compter",
-    description: "L’écran d’accueil indique la prochaine étape.",
-  },
+  unavailable: "Il n’y a rien à compter ici pour l’instant.",
 };

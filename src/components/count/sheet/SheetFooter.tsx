@@ -13,7 +13,7 @@ import { RestartDialog } from "./RestartDialog";
 
 interface SheetFooterProps {
   sheet: Sheet;
-  foldedLabel: string;
+  foldedLabel?: string;
   isUnfolded: boolean;
   onToggleFolding: () => void;
 }
@@ -46,7 +46,7 @@ export function SheetFooter({
           className="min-h-touch flex-row items-center gap-2 rounded-card bg-panel px-3.5 active:opacity-70"
         >
           <Text variant="label" weight="semibold" tone="muted" className="flex-1">
-            {foldedLabel}
+            {foldedLabel ?? t("sheet.otherProducts", { count: sheet.foldedProducts.length })}
           </Text>
           <Icon icon={isUnfolded ? ChevronUp : ChevronDown} />
         </Pressable>

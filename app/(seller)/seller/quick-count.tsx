@@ -1,0 +1,1 @@
+export { QuickCountScreen as default } from "@/components/count/QuickCountScreen";
