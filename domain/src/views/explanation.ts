@@ -43,7 +43,8 @@ function listDisputeRemarks(
   return [{ kind: "ruling", side, ...quantities, dispute }];
 }
 
-function hasQuantities(line: SessionLine): boolean {
+/** False for a product that was only ever counted as 0. */
+export function hasQuantities(line: SessionLine): boolean {
   return [line.incoming, line.assigned, line.returned, line.stock].some((qty) => qty !== 0);
 }
 

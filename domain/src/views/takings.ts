@@ -65,13 +65,13 @@ export function computeCollectedAfter(
   return sumBy(listOtherPayments(payments, input), ({ amount }) => amount) + input.amount;
 }
 
-/** True when `input` raises the takings, and to more than `sellableValue`. */
+/** True when `input` leaves the takings above `sellableValue`, unless it cancels an entry. */
 export function exceedsSellableValue(
   payments: TakingsEntry[],
   input: PaymentInput,
   sellableValue: number,
 ): boolean {
-  return computeCollectedAfter(payments, input) > Math.max(sellableValue, sumPayments(payments));
+  return input.amount > 0 && computeCollectedAfter(payments, input) > sellableValue;
 }
 
 export function repeatsReference(payments: TakingsEntry[], input: PaymentInput): boolean {
