@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { MovementsScreen as default } from "@/components/movements/MovementsScreen";

@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { ProfileScreen as default } from "@/components/profile/ProfileScreen";

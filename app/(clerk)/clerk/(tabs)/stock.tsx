@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { ShelvesScreen as default } from "@/components/shelves/ShelvesScreen";

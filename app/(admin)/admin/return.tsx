@@ -1,0 +1,1 @@
+export { ReturnFormScreen as default } from "@/components/movements/form/MovementFormScreen";

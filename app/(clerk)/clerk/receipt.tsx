@@ -1,0 +1,1 @@
+export { ReceiptFormScreen as default } from "@/components/movements/form/MovementFormScreen";

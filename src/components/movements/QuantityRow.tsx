@@ -1,0 +1,53 @@
+import type { QuantityLine } from "@fournil/domain";
+import type { ReactElement, ReactNode } from "react";
+
+import { ListRow, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
+
+import { useProductLabels } from "./useProductLabels";
+
+interface QuantityRowProps {
+  line: QuantityLine;
+  /** Text after the price. */
+  detail?: string;
+  badge?: ReactNode;
+  strikethrough?: boolean;
+  onPress?: () => void;
+  testID?: string;
+}
+
+/** A product with its price and a quantity. */
+export function QuantityRow({
+  line,
+  detail,
+  badge,
+  strikethrough,
+  onPress,
+  testID = "quantity-row",
+}: QuantityRowProps): ReactElement {
+  const { getProductName, formatPrice } = useProductLabels();
+  const { formatQuantity } = useFormat();
+
+  return (
+    <ListRow
+      title={getProductName(line.productId)}
+      subtitle={[formatPrice(line.productId), detail].filter(Boolean).join(" · ")}
+      strikethrough={strikethrough}
+      onPress={onPress}
+      testID={testID}
+      right={
+        <>
+          {badge}
+          <Text
+            variant="title"
+            tone={strikethrough ? "muted" : "ink"}
+            strikethrough={strikethrough}
+            tabular
+          >
+            {formatQuantity(line.qty)}
+          </Text>
+        </>
+      }
+    />
+  );
+}
