@@ -1,1 +1,328 @@
-export const review = {} as const;
+export const review = {
+  session: "Session",
+  optionalNote: "Note (optional)",
+  disputeCount_one: "{{count}} dispute",
+  disputeCount_other: "{{count}} disputes",
+  queryCount_one: "{{count}} delivery query",
+  queryCount_other: "{{count}} delivery queries",
+  warningCount_one: "{{count}} warning",
+  warningCount_other: "{{count}} warnings",
+  list: {
+    title: "Sessions",
+    subtitle: "Review, validate, then close",
+    nothingToReview: "Nothing to review",
+    nothingToReviewHint: "A session comes here once its seller has signed the outgoing count.",
+    noMatch: "No session here",
+    noMatchHint: "Choose another state, or remove a filter.",
+    noSelection: "Choose a session",
+    noSelectionHint: "Its counts, movements, takings and history show here.",
+  },
+  filters: {
+    state: "State",
+    states: {
+      handed_over: "To review",
+      validated: "Validated",
+      closed: "Closed",
+      open: "Open",
+      all: "All",
+    },
+    seller: "Salesperson",
+    everyone: "Everyone",
+    days: "Dates",
+    remove: "Remove the filter {{label}}",
+  },
+  balance: {
+    shortfall: "{{amount}} short",
+    surplus: "{{amount}} over",
+    none: "No shortfall",
+  },
+  figures: {
+    expectedSoFar: "Expected so far",
+    excused: "Excused",
+    remaining: "Not excused",
+    currency: "Amounts in {{currency}}",
+    rate: "shortfall rate {{rate}}",
+  },
+  tabs: {
+    label: "Part of the session",
+    counts: "Counts",
+    movements: "Movements",
+    takings: "Takings",
+    history: "History",
+  },
+  notices: {
+    seal: "Seal {{seal}}.",
+    closed: "Closed by {{name}} on {{time}}. Its records can no longer change.",
+    validated: "Validated by {{name}} on {{time}}.",
+    handoverWaiting: "The handover is signed, and waits for the next seller.",
+    quickCountLead: "A quick count is awaited.",
+    quickCount:
+      "The price of {{products}} has changed. What is sold by the next count keeps the old price.",
+  },
+  warnings: {
+    count_error: {
+      title: "Count error.",
+      description: "More was counted than the seller ever had: {{products}}.",
+    },
+    late_movement: {
+      title: "Late movement.",
+      description:
+        "A receipt or a return reached the server after the count that followed it: {{products}}.",
+    },
+    reversed_return: {
+      title: "Reversed return.",
+      description:
+        "A return was reversed or corrected, which changes what counts as sold: {{products}}.",
+    },
+    cancelled_handover: {
+      title: "Cancelled handover.",
+      description:
+        "A signed count was cancelled and the session went on. It is listed under Counts.",
+    },
+    witnessed_count: {
+      title: "Signed by a witness.",
+      description: "The seller had gone, so someone else signed the outgoing count.",
+    },
+    moved_movement: {
+      title: "Movement passed to the next seller.",
+      description: "It happened after the outgoing count, before that was signed: {{products}}.",
+    },
+    late_takings: {
+      title: "Late takings.",
+      description:
+        "Takings from the seller reached the server after the outgoing count was signed.",
+    },
+    repeated_reference: {
+      title: "Repeated reference.",
+      description: "A mobile-money reference was recorded before. Check that the money came twice.",
+    },
+    price_change_uncounted: {
+      title: "Price changed with no quick count.",
+      description: "Everything held at the change was sold at the old price first: {{products}}.",
+    },
+  },
+  wait: {
+    uncheckedStock_one:
+      "Nobody has recounted the {{qty}} item left on the shelf. You may want to wait before closing.",
+    uncheckedStock_other:
+      "Nobody has recounted the {{qty}} items left on the shelf. You may want to wait before closing.",
+    unsyncedDevice:
+      "{{name}}’s phone has not been heard from since the outgoing count, and may still hold movements. You may want to wait before closing.",
+  },
+  dispute: {
+    title: "Dispute: {{product}}",
+    unruledCount_one: "{{count}} to rule on",
+    unruledCount_other: "{{count}} to rule on",
+    showMore: "Show more disputes",
+    atEnd:
+      "{{outgoingName}} signed {{outgoingQty}}. {{incomingName}} counted {{incomingQty}}, at {{price}} each.",
+    atStart:
+      "Before this session, {{outgoingName}} signed {{outgoingQty}}. {{incomingName}} counted {{incomingQty}}, at {{price}} each.",
+    returned_one: "{{qty}} was returned in between.",
+    returned_other: "{{qty}} were returned in between.",
+    question: "Who was right?",
+    options: {
+      outgoing: "{{outgoingName}}, {{outgoingQty}}",
+      incoming: "{{incomingName}}, {{incomingQty}}",
+      loss: "Shop’s loss",
+    },
+    cost: "Costs {{name}} {{amount}}",
+    credit: "Saves {{name}} {{amount}}",
+    noSellerCost: "Costs neither",
+  },
+  ruling: {
+    titles: {
+      outgoing: "{{outgoingName}} was right with {{outgoingQty}}",
+      incoming: "{{incomingName}} was right with {{incomingQty}}",
+      loss: "Both counts were right",
+    },
+    description: "{{product}}. What this ruling adds to the amount expected of each seller:",
+    outgoingSeller: "{{outgoingName}}, outgoing",
+    incomingSeller: "{{incomingName}}, incoming",
+    shopLoss: "Shop’s loss",
+    shopGain: "Shop’s gain",
+    noChange: "Nothing",
+    sessionValidated: "This would change {{name}}’s session, which is validated. Reopen it first.",
+    sessionClosed: "This would change {{name}}’s session, which is closed.",
+    confirm: "Save ruling",
+    success: "Ruling saved",
+  },
+  bothWrong: {
+    title: "Both were wrong",
+    description:
+      "{{product}}. Your figure replaces both counts: {{outgoingQty}} by {{outgoingName}} and {{incomingQty}} by {{incomingName}}.",
+  },
+  query: {
+    title: "Delivery query: {{product}}",
+    claim: "{{name}} says {{claimedQty}} came, not {{bookedQty}}.",
+    bookedBy: "{{name}} recorded it at {{time}}.",
+    success: "Answer saved",
+    upheld: {
+      option: "Uphold: {{claimedQty}}",
+      title: "Uphold the query?",
+      description:
+        "The delivery of {{product}} is corrected from {{bookedQty}} to {{claimedQty}}, and {{name}} answers for {{claimedQty}}.",
+      outcome: "Upheld: the line is corrected to {{claimedQty}}.",
+    },
+    declined: {
+      option: "Turn down: {{bookedQty}}",
+      title: "Turn the query down?",
+      description: "The delivery of {{product}} stands, and {{name}} answers for {{bookedQty}}.",
+      outcome: "Turned down: the line stays at {{bookedQty}}.",
+    },
+  },
+  refused: {
+    titles: {
+      receipt: "Refused receipt",
+      return: "Refused return",
+      payment: "Refused takings",
+    },
+    summary: "{{content}}, recorded by {{name}} on {{time}}.",
+    hints: {
+      reopened: "It came while the session was validated, and is not in these figures.",
+      validated: "It is not in these figures. Reopen the session to book it.",
+      closed: "It is not in these figures, and a closed session cannot take it.",
+    },
+    book: "Book it",
+    bookTitle: "Book this entry?",
+    bookDescription: "It is booked as of {{time}}, and the figures are worked out again.",
+    booked: "Entry booked",
+    method: "Paid by",
+    chooseMethod: "Choose how it was paid.",
+    paymentHint:
+      "This adds to the takings. If it was meant to replace an earlier entry, edit that one under Takings instead.",
+    dismiss: "Leave it out",
+    dismissTitle: "Leave this entry out?",
+    dismissDescription: "The figures stay as they are. The refusal stays in the history.",
+    dismissed: "Entry left out",
+  },
+  counts: {
+    columns: {
+      incoming: "In",
+      assigned: "Added",
+      returned: "Back",
+      stock: "Stock",
+      outgoing: "Out",
+      sold: "Sold",
+      expected: "Value",
+    },
+    kinds: {
+      incoming: "Incoming count",
+      interim: "Quick count",
+      outgoing: "Outgoing count",
+    },
+    empty: "No product in this session",
+    emptyShelf: "Nothing was on the shelf",
+    hint: "Press a line to correct a count or a mistyped price.",
+    countError: "Count error",
+    noQuickCount: "No quick count since the price changed",
+    signedIncoming: "Signed {{qty}} coming in",
+    signedOutgoing: "Signed {{qty}} going out",
+    recorded: "Counts as entered",
+    witnessedBy: "signed by {{name}} as witness",
+    cancelled: "cancelled",
+  },
+  correction: {
+    description: "The original figure stays on record.",
+    field: "Figure to correct",
+    incoming: {
+      option: "Incoming",
+      label: "Right incoming count",
+    },
+    outgoing: {
+      option: "Outgoing",
+      label: "Right outgoing count",
+    },
+    price: {
+      option: "Price",
+      label: "Right price",
+    },
+    wrongPrice: "Mistyped price",
+    currentCount: "Now {{value}}.",
+    currentPrice: "Now {{value}}. This changes this session only.",
+    neighbour: "Also correct {{name}}’s count",
+    neighbourHint: "Otherwise a difference between the two counts is a dispute.",
+    neighbourReadOnly: "That session is validated or closed, so a difference is a dispute.",
+    confirm: "Save correction",
+    success: "Correction saved",
+  },
+  movements: {
+    empty: "No movement in this session",
+  },
+  forgotten: {
+    noteRequired: "Write a note to save this.",
+    receipt: {
+      action: "Add a forgotten receipt",
+      title: "Forgotten receipt",
+      effect: "These count as sold by {{name}}, so the expected amount rises.",
+    },
+    return: {
+      action: "Add a forgotten return",
+      title: "Forgotten return",
+      effect: "These no longer count as sold by {{name}}, so the expected amount falls.",
+    },
+  },
+  takings: {
+    add: "Add takings",
+  },
+  excuse: {
+    title: "Excuse part of the shortfall",
+    editTitle: "Change the excused amount",
+    description: "The shortfall stays {{amount}}. What you excuse is shown beside it.",
+    amount: "Amount",
+    reason: "Reason",
+    limit: "At most {{amount}} can be excused.",
+    withdrawHint: "Enter 0 to withdraw it.",
+    success: "Excused amount saved",
+  },
+  blockers: {
+    open: "This session can be validated once it has ended.",
+    disputes_one: "Rule on the dispute to validate this session.",
+    disputes_other: "Rule on the disputes to validate this session.",
+    queries_one: "Answer the delivery query to validate this session.",
+    queries_other: "Answer the delivery queries to validate this session.",
+    notValidated: "Validate this session before closing it.",
+  },
+  validate: {
+    action: "Validate",
+    title: "Validate this session",
+    description: "The takings declared for {{name}}:",
+    received: "I have received {{amount}}",
+    warningsHeading: "Tick each warning to accept it.",
+    confirmMoneyFirst: "Confirm that you have received the money.",
+    acceptWarningsFirst_one: "{{count}} warning is not accepted yet.",
+    acceptWarningsFirst_other: "{{count}} warnings are not accepted yet.",
+    success: "Session validated",
+  },
+  reopen: {
+    action: "Reopen",
+    title: "Reopen this session?",
+    description:
+      "It goes back to review, where it can be corrected. You will then validate it again.",
+    success: "Session reopened",
+  },
+  close: {
+    action: "Close",
+    title: "Close this session",
+    description: "After this, nobody can change or reopen it.",
+    refusedEntries_one: "{{count}} refused entry is not in this session’s figures.",
+    refusedEntries_other: "{{count}} refused entries are not in this session’s figures.",
+    success_one: "{{count}} session closed",
+    success_other: "{{count}} sessions closed",
+  },
+  batch: {
+    lead_one: "{{count}} session needs no decision.",
+    lead_other: "{{count}} sessions need no decision.",
+    invitation: "Close them together.",
+    title: "Close together",
+    subtitle: "Sessions that need no decision",
+    empty: "No session is ready to close",
+    collected: "Collected {{amount}}",
+    selectFirst: "Tick at least one session.",
+    action_one: "Validate and close {{count}} session",
+    action_other: "Validate and close {{count}} sessions",
+    description: "Your PIN confirms that you have received this money. Closing cannot be undone.",
+    stale:
+      "One of these sessions has just changed, so none was closed. Cancel and check the list again.",
+  },
+} as const;

@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { SessionsScreen as default } from "@/components/review/list/SessionsScreen";

@@ -1,0 +1,1 @@
+export { BatchClosingScreen as default } from "@/components/review/closing/BatchClosingScreen";

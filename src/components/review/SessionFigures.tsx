@@ -1,0 +1,71 @@
+import type { SessionDetail } from "@fournil/domain";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { StatTile, Text } from "@/components/ui";
+import { useFormat } from "@/hooks/useFormat";
+
+export function SessionFigures({ session }: { session: SessionDetail }): ReactElement {
+  const { t } = useTranslation(["review", "common"]);
+  const { formatAmount, formatPercent, currencyLabel } = useFormat();
+  const { expected, collected, shortfall, surplus, shortfallRate, excused, remainingShortfall } =
+    session.totals;
+  // Before the outgoing count, the gap between expected and collected is not a shortfall.
+  const isCounted = session.cutOffAt !== null;
+  const captions = [
+    t("figures.currency", { currency: currencyLabel }),
+    isCounted && shortfall > 0 && t("figures.rate", { rate: formatPercent(shortfallRate) }),
+  ];
+
+  return (
+    <View className="gap-1.5">
+      <View className="flex-row gap-1.5">
+        <StatTile
+          label={t(isCounted ? "common:expected" : "figures.expectedSoFar")}
+          value={formatAmount(expected)}
+          testID="review-expected"
+        />
+        <StatTile
+          label={t("common:collected")}
+          value={formatAmount(collected)}
+          testID="review-collected"
+        />
+        {isCounted && surplus > 0 && (
+          <StatTile
+            label={t("common:surplus")}
+            value={formatAmount(surplus)}
+            tone="info"
+            testID="review-surplus"
+          />
+        )}
+        {isCounted && surplus === 0 && (
+          <StatTile
+            label={t("common:shortfall")}
+            value={formatAmount(shortfall)}
+            tone={shortfall > 0 ? "danger" : "good"}
+            testID="review-shortfall"
+          />
+        )}
+      </View>
+      {excused > 0 && (
+        <View className="flex-row gap-1.5">
+          <StatTile
+            label={t("figures.excused")}
+            value={formatAmount(excused)}
+            testID="review-excused"
+          />
+          <StatTile
+            label={t("figures.remaining")}
+            value={formatAmount(remainingShortfall)}
+            tone={remainingShortfall > 0 ? "danger" : "good"}
+            testID="review-remaining"
+          />
+        </View>
+      )}
+      <Text variant="caption" tone="muted">
+        {captions.filter(Boolean).join(" · ")}
+      </Text>
+    </View>
+  );
+}

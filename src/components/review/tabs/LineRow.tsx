@@ -1,0 +1,117 @@
+import type { SessionLine } from "@fournil/domain";
+import { memo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { useProductLabels } from "@/components/movements/useProductLabels";
+import { joinClasses, Text } from "@/components/ui";
+import { OptionalPressable } from "@/components/ui/controls/OptionalPressable";
+import { useFormat } from "@/hooks/useFormat";
+
+import { listLinePrices } from "./listLinePrices";
+
+const COLUMNS = ["incoming", "assigned", "returned", "stock", "sold", "expected"] as const;
+type Column = (typeof COLUMNS)[number];
+
+// Where the name and the figures do not fit on one line, the figures wrap below the name.
+const ROW_CLASSES = "flex-row flex-wrap items-center px-2.5";
+const NAME_CLASSES = "shrink grow basis-44";
+const FIGURES_CLASSES = "shrink grow basis-72 flex-row flex-wrap";
+const COLUMN_CLASSES: Record<Column, string> = {
+  incoming: "min-w-[14%]",
+  assigned: "min-w-[14%] pl-0.5",
+  returned: "min-w-[16%] pl-0.5",
+  stock: "min-w-[14%] pl-0.5",
+  sold: "min-w-[16%] pl-0.5",
+  expected: "grow pl-1",
+};
+
+/** `isCounted` is true once the session has an outgoing count. */
+export function LineColumnHeadings({ isCounted }: { isCounted: boolean }): ReactElement {
+  const { t } = useTranslation("review");
+  return (
+    <View className={joinClasses(ROW_CLASSES, "-mb-1.5 mx-px")} aria-hidden>
+      <View className={NAME_CLASSES} />
+      <View className={FIGURES_CLASSES}>
+        {COLUMNS.map((column) => (
+          <Text
+            key={column}
+            variant="micro"
+            tone="muted"
+            align="right"
+            className={COLUMN_CLASSES[column]}
+          >
+            {t(`counts.columns.${column === "stock" && isCounted ? "outgoing" : column}`)}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+interface LineRowProps {
+  line: SessionLine;
+  onPress?: (line: SessionLine) => void;
+}
+
+export const LineRow = memo(function LineRow({ line, onPress }: LineRowProps): ReactElement {
+  const { t } = useTranslation("review");
+  const { formatAmount, formatMoney, formatQuantity } = useFormat();
+  const name = useProductLabels().getProductName(line.productId);
+  const prices = listLinePrices(line).map(formatMoney).join(" / ");
+  const { signedIncoming, signedOutgoing } = line;
+
+  const formatCell = (column: Column): string =>
+    column === "expected" ? formatAmount(line.expected) : formatQuantity(line[column]);
+  const remarks = [
+    line.countError && t("counts.countError"),
+    line.awaitsQuickCount && t("counts.noQuickCount"),
+    signedIncoming !== line.incoming &&
+      t("counts.signedIncoming", { qty: formatQuantity(signedIncoming) }),
+    signedOutgoing !== null &&
+      signedOutgoing !== line.stock &&
+      t("counts.signedOutgoing", { qty: formatQuantity(signedOutgoing) }),
+  ].filter(Boolean);
+  const labelledCells = COLUMNS.map(
+    (column) => `${t(`counts.columns.${column}`)} ${formatCell(column)}`,
+  );
+
+  return (
+    <OptionalPressable
+      role={onPress ? "button" : "group"}
+      accessible
+      aria-label={[name, prices, ...labelledCells, ...remarks].join(", ")}
+      onPress={onPress && (() => onPress(line))}
+      className="min-h-touch justify-center py-1.5"
+      testID="line-row"
+    >
+      <View className={ROW_CLASSES}>
+        <Text variant="label" weight="semibold" className={NAME_CLASSES}>
+          {name}{" "}
+          <Text variant="micro" tone="muted">
+            {prices}
+          </Text>
+        </Text>
+        <View className={FIGURES_CLASSES}>
+          {COLUMNS.map((column) => (
+            <Text
+              key={column}
+              variant="label"
+              weight={column === "sold" || column === "expected" ? "bold" : "medium"}
+              align="right"
+              tabular
+              className={COLUMN_CLASSES[column]}
+            >
+              {formatCell(column)}
+            </Text>
+          ))}
+        </View>
+      </View>
+      {remarks.length > 0 && (
+        <Text variant="caption" tone="warning" className="px-2.5">
+          {remarks.join(" · ")}
+        </Text>
+      )}
+    </OptionalPressable>
+  );
+});
