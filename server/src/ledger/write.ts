@@ -1,4 +1,3 @@
-import { randomUUID } from "node:crypto";
 import {
   computeOccurredAt,
   executeCommand,
@@ -10,6 +9,7 @@ import {
   type Timeline,
 } from "@fournil/domain";
 import type { FastifyInstance } from "fastify";
+import { v7 as createTimeOrderedId } from "uuid";
 import type { AuditChange } from "../audit/entries";
 import { claimWrite, type WriteClaim } from "../db/accepted-writes";
 import { buildUpsert } from "../db/bulk-write";
@@ -75,7 +75,8 @@ export async function applyLedgerWrite(
     occurredAt,
     deviceId,
     seq: request.body?.seq ?? null,
-    createId: randomUUID,
+    // Time-ordered ids append to an index, so inserts do not slow down as the tables grow.
+    createId: () => createTimeOrderedId(),
   };
   const result = executeCommand(before, await write.createCommand(transaction), context);
   const nextState = createRevision(section, now);

@@ -11,7 +11,7 @@ import {
 } from "@fournil/domain";
 import { and, count, desc, eq, gte } from "drizzle-orm";
 import type { Queryable } from "../db/connection";
-import { movementBatches, movements } from "../db/schema";
+import { movementBatches, movements, products } from "../db/schema";
 import { getScopeAround, type TimelineScope, type TimelineStore } from "../ledger/timeline-store";
 
 const USUAL_PERIOD_MS = 28 * MILLISECONDS_PER_DAY;
@@ -51,9 +51,10 @@ export async function listUsualProductIds(
   now: string,
 ): Promise<string[]> {
   const rows = await database
-    .select({ productId: movements.productId })
+    .select({ productId: products.id })
     .from(movementBatches)
     .innerJoin(movements, eq(movements.batchId, movementBatches.id))
+    .innerJoin(products, eq(products.id, movements.productId))
     .where(
       and(
         eq(movementBatches.section, section),
@@ -62,7 +63,7 @@ export async function listUsualProductIds(
         gte(movementBatches.occurredAt, addMilliseconds(now, -USUAL_PERIOD_MS)),
       ),
     )
-    .groupBy(movements.productId)
-    .orderBy(desc(count()));
+    .groupBy(products.id)
+    .orderBy(desc(count()), products.shelfIndex);
   return rows.map((row) => row.productId);
 }
