@@ -32,7 +32,7 @@ export function describeAuthorship(
   record: { createdBy: string | null; createdAt: string; note?: string | null },
 ): string {
   const author = `${getStaffName(record.createdBy)}, ${formatDayAndTime(record.createdAt)}`;
-  return record.note ? t("authorWithNote", { author, note: record.note }) : author;
+  return record.note ? t("withNote", { text: author, note: record.note }) : author;
 }
 
 function describeCorrection(wording: SessionWording, correction: Correction): string {

@@ -1,4 +1,9 @@
-import { computeSellableValue, type SessionView, type WriteContent } from "@fournil/domain";
+import {
+  computeSellableValue,
+  isSessionWritable,
+  type SessionView,
+  type WriteContent,
+} from "@fournil/domain";
 import type { UseQueryResult } from "@tanstack/react-query";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -49,8 +54,8 @@ function SessionTakings({
   }
 
   const { id, section, state, payments } = session;
-  const isReadOnly = state === "closed" || state === "validated";
-  const isLateEntry = !isReadOnly && session.cutOffAt !== null && session.sellerId === account.id;
+  const isWritable = isSessionWritable(state);
+  const isLateEntry = isWritable && session.cutOffAt !== null && session.sellerId === account.id;
 
   async function savePayment(body: WriteContent<"recordPayment">): Promise<void> {
     const write = { route: "recordPayment", params: { id }, body } as const;
@@ -63,7 +68,7 @@ function SessionTakings({
       payments={payments}
       editedPayment={payments.find((payment) => payment.id === paymentId)}
       sellableValue={computeSellableValue(session.lines)}
-      disabledReason={isReadOnly ? t(`errors:codes.session_${state}`) : undefined}
+      disabledReason={isWritable ? undefined : t(`errors:codes.session_${state}`)}
       notice={isLateEntry ? t("form.lateEntry") : undefined}
       onSave={savePayment}
       onClose={onClose}

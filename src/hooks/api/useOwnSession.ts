@@ -4,6 +4,7 @@ import {
   type Section,
   type SessionDetail,
   type SessionSpan,
+  type SessionSummary,
   type SessionView,
 } from "@fournil/domain";
 import type { UseQueryResult } from "@tanstack/react-query";
@@ -11,7 +12,9 @@ import { useMemo } from "react";
 
 import { useAccount } from "./useAccount";
 import { useSectionTimeline, type SectionTimeline } from "./useSectionTimeline";
-import { useSession } from "./useSessions";
+import { useSession, useSessionList } from "./useSessions";
+
+const RECENT_SESSION_COUNT = 5;
 
 export interface OwnTimeline extends SectionTimeline {
   section: Section;
@@ -52,4 +55,9 @@ export function useOwnSession(sessionId: string): OwnSession {
     pendingIds,
     query: timeline ? sessionQuery : ledgerQuery,
   };
+}
+
+/** The signed-in seller's latest sessions, newest first. Empty until they have loaded. */
+export function useRecentSessions(): SessionSummary[] {
+  return useSessionList({ limit: RECENT_SESSION_COUNT }).data ?? [];
 }

@@ -1,7 +1,7 @@
 export const session = {
   handingOver: "Handing over",
   seal: "Seal",
-  authorWithNote: "{{author}}: “{{note}}”",
+  withNote: "{{text}}: “{{note}}”",
   excuseVoided: "Replaced or withdrawn",
   period: {
     open: "since {{from}}",

@@ -1,5 +1,7 @@
 export const takings = {
   title: "Takings",
+  subtitle: "This session",
+  draftSubtitle: "For {{name}}, kept on this phone until the handover is signed",
   form: {
     title: "Record takings",
     editTitle: "Edit takings",
@@ -40,11 +42,5 @@ export const takings = {
   empty: {
     title: "No takings yet",
     description: "Record cash and mobile money as you go, so that nothing is forgotten at the end.",
-  },
-  offDuty: {
-    title: "You are not on duty",
-    description:
-      "Takings belong to a session. To add to one that has ended, open it under My sessions.",
-    action: "See my sessions",
   },
 } as const;

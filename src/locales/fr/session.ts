@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const session: Translation<typeof english> = {
   handingOver: "En passation",
   seal: "Sceau",
-  authorWithNote: "{{author}} : « {{note}} »",
+  withNote: "{{text}} : « {{note}} »",
   excuseVoided: "Remplacé ou retiré",
   period: {
     open: "depuis {{from}}",

@@ -3,6 +3,8 @@ import type { Translation } from "../translation";
 
 export const takings: Translation<typeof english> = {
   title: "Versements",
+  subtitle: "Service en cours",
+  draftSubtitle: "Pour {{name}}, sur ce téléphone jusqu’à la signature de la passation",
   form: {
     title: "Saisir un versement",
     editTitle: "Modifier le versement",
@@ -46,11 +48,5 @@ export const takings: Translation<typeof english> = {
     title: "Pas encore de versement",
     description:
       "Saisissez les espèces et le mobile money au fur et à mesure, pour ne rien oublier à la fin.",
-  },
-  offDuty: {
-    title: "Vous n’êtes pas en service",
-    description:
-      "Un versement appartient à un service. Pour compléter un service terminé, ouvrez-le dans Mes services.",
-    action: "Voir mes services",
   },
 };

@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { HomeScreen as default } from "@/components/seller/HomeScreen";

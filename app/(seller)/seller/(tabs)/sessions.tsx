@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { SessionListScreen as default } from "@/components/seller/SessionListScreen";

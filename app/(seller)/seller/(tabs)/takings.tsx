@@ -1,1 +1,1 @@
-export { LoadingState as default } from "@/components/ui";
+export { TakingsListScreen as default } from "@/components/seller/TakingsListScreen";

@@ -1,0 +1,9 @@
+import { useLocalSearchParams } from "expo-router";
+import type { ReactElement } from "react";
+
+import { SessionScreen } from "@/components/seller/SessionScreen";
+
+export default function SessionRoute(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return <SessionScreen sessionId={id} />;
+}

@@ -1,0 +1,47 @@
+import type { DisputeView, SessionView } from "@fournil/domain";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import {
+  describeDisputedCounts,
+  describeDisputeEffect,
+  describeRuling,
+  describeSessionProduct,
+} from "@/components/session/describeDispute";
+import { describeAuthorship } from "@/components/session/describeLine";
+import { useSessionWording } from "@/components/session/useSessionWording";
+import { Badge, RowGroup, SectionHeading, Text } from "@/components/ui";
+
+/** Each disputed count at either end of the seller's session, with its ruling and what it costs. */
+export function DisputeList({ session }: { session: SessionView }): ReactElement | null {
+  const wording = useSessionWording();
+  if (session.disputes.length === 0) return null;
+
+  function renderDispute(dispute: DisputeView): ReactElement {
+    const { id, productId, ruling, ruledBy, ruledAt, note } = dispute;
+    return (
+      <View key={id} className="gap-1 px-3.5 py-3" testID="dispute-row">
+        <Text weight="semibold">{describeSessionProduct(wording, session, productId)}</Text>
+        <Text variant="label">{describeDisputedCounts(wording, dispute)}</Text>
+        <Badge
+          label={describeRuling(wording, dispute)}
+          tone={ruling ? "info" : "warning"}
+          className="max-w-full self-start"
+        />
+        <Text variant="label">{describeDisputeEffect(wording, dispute, session.id)}</Text>
+        {ruledAt !== null && (
+          <Text variant="caption" tone="muted">
+            {describeAuthorship(wording, { createdBy: ruledBy, createdAt: ruledAt, note })}
+          </Text>
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <>
+      <SectionHeading title={wording.t("disputes.title")} />
+      <RowGroup>{session.disputes.map(renderDispute)}</RowGroup>
+    </>
+  );
+}

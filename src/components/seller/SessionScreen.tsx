@@ -1,0 +1,90 @@
+import { formatShortSeal, isSessionWritable } from "@fournil/domain";
+import { router } from "expo-router";
+import Lock from "lucide-react-native/icons/lock";
+import Plus from "lucide-react-native/icons/plus";
+import { useMemo, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+
+import { ExplanationLink } from "@/components/session/ExplanationLink";
+import { SessionResult } from "@/components/session/SessionResult";
+import { SessionStateBadge } from "@/components/session/SessionStateBadge";
+import { SlipButton } from "@/components/session/SlipButton";
+import { useSessionPeriod } from "@/components/session/useSessionPeriod";
+import { QueryFallback } from "@/components/shell/QueryFallback";
+import { PaymentList } from "@/components/takings/PaymentList";
+import { Button, Notice, Screen, SectionHeading } from "@/components/ui";
+import { useShop } from "@/hooks/api";
+import { useOwnSession } from "@/hooks/api/useOwnSession";
+import { useFormat } from "@/hooks/useFormat";
+import { getDisputeNoticeKey, useMarkNoticesSeen } from "@/hooks/useSeenNotices";
+
+import { DeliveryQueryList } from "./DeliveryQueryList";
+import { DisputeList } from "./DisputeList";
+import { openTakingsForm } from "./sellerNavigation";
+
+export function SessionScreen({ sessionId }: { sessionId: string }): ReactElement {
+  const { t } = useTranslation(["seller", "takings"]);
+  const { formatDay, formatDayAndTime } = useFormat();
+  const { getStaffName } = useShop();
+  const formatPeriod = useSessionPeriod();
+  const { session, pendingIds, query } = useOwnSession(sessionId);
+  const noticeKeys = useMemo(() => session?.disputes.map(getDisputeNoticeKey) ?? [], [session]);
+  useMarkNoticesSeen(noticeKeys);
+
+  if (!session) {
+    return (
+      <Screen title={t("session.title")} back>
+        <QueryFallback query={query} />
+      </Screen>
+    );
+  }
+
+  const { state, closedAt, closedBy, resultChanges } = session;
+  const seal = "seal" in session ? session.seal : null;
+  const openExplanation = (): void => router.push(`/seller/explanation/${sessionId}`);
+
+  return (
+    <Screen
+      title={formatDay(session.openedAt)}
+      subtitle={formatPeriod(session)}
+      back
+      right={<SessionStateBadge session={session} />}
+      testID="seller-session"
+    >
+      <SessionResult session={session} />
+      {resultChanges.length > 0 && (
+        <Notice tone="warning" onPress={openExplanation}>
+          {t("session.changed", { count: resultChanges.length })}
+        </Notice>
+      )}
+      <ExplanationLink onPress={openExplanation} />
+      <DisputeList session={session} />
+      <DeliveryQueryList session={session} pendingIds={pendingIds} />
+      <SectionHeading title={t("takings:title")} />
+      <PaymentList
+        payments={session.payments}
+        pendingIds={pendingIds}
+        showTotals={false}
+        onEdit={({ id }) => openTakingsForm({ sessionId, paymentId: id })}
+      />
+      {isSessionWritable(state) && (
+        <Button
+          label={t("takings:list.add")}
+          icon={Plus}
+          variant="outline"
+          onPress={() => openTakingsForm({ sessionId })}
+        />
+      )}
+      {session.cutOffAt !== null && <SlipButton session={session} />}
+      {closedAt !== null && seal !== null && (
+        <Notice tone="neutral" icon={Lock}>
+          {t("session.closed", {
+            name: getStaffName(closedBy),
+            time: formatDayAndTime(closedAt),
+            seal: formatShortSeal(seal),
+          })}
+        </Notice>
+      )}
+    </Screen>
+  );
+}
