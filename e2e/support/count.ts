@@ -29,3 +29,18 @@ export async function enterQuantities(page: Page, quantities: number[]) {
     await pressKey(page, qty > 0 ? "next" : "zero");
   }
 }
+
+export function getActiveValue(page: Page) {
+  return getSheet(page).getByTestId("count-active-value");
+}
+
+export function getActiveLine(page: Page) {
+  return getSheet(page).getByRole("button", { pressed: true });
+}
+
+/** Moves the cursor to the first product that matches `query`. */
+export async function findProduct(page: Page, query: string) {
+  await page.getByRole("button", { name: "Find a product" }).click();
+  await page.getByRole("textbox", { name: "Name or price" }).fill(query);
+  await page.getByTestId("count-search-result").first().click();
+}
