@@ -29,6 +29,7 @@ export function QuickCountSheet({
   const { t } = formatters;
   const getErrorMessage = useErrorMessage();
   const queueWrite = useQueueWrite();
+  // A count of chosen products has a draft of its own, named after the first of them.
   const draft = useSheetDraft(account.id, periodKey, "quick", ...(productIds?.slice(0, 1) ?? []));
   const rules = useMemo(
     () => ({

@@ -7,6 +7,8 @@ export interface DraftStorage {
 
 export interface DraftState {
   cursorId: string | null;
+  /** True when the cursor reached its line blank, so that any figure there is still being typed. */
+  wasLineBlank: boolean;
   /** When the first figure was entered, on the device's clock. Null for an untouched draft. */
   startedAt: string | null;
   /** When the cursor of a started draft last moved, on the device's clock. */
@@ -22,7 +24,12 @@ type Listener = () => void;
 
 /** The last key segment of a draft's state. Every other key of a draft ends in a product id. */
 export const STATE_SEGMENT = "state";
-export const EMPTY_STATE: DraftState = { cursorId: null, startedAt: null, updatedAt: null };
+export const EMPTY_STATE: DraftState = {
+  cursorId: null,
+  wasLineBlank: false,
+  startedAt: null,
+  updatedAt: null,
+};
 
 function notifyListeners(listeners: Set<Listener> | undefined): void {
   listeners?.forEach((listener) => listener());
@@ -34,7 +41,7 @@ function notifyListeners(listeners: Set<Listener> | undefined): void {
  */
 export class SheetDraft {
   /** True once the cursor's line takes further digits, instead of being replaced by the next one. */
-  isEditing = false;
+  isEditing: boolean;
   /** Incremented by `clear`, which invalidates everything derived from the entries. */
   generation = 0;
   state: DraftState;
@@ -50,6 +57,7 @@ export class SheetDraft {
   ) {
     this.state = stored?.state ?? EMPTY_STATE;
     this.entries = stored?.entries ?? new Map();
+    this.isEditing = this.state.wasLineBlank && this.entries.has(this.state.cursorId ?? "");
   }
 
   getEntry(productId: string): Entry | null {
@@ -67,7 +75,7 @@ export class SheetDraft {
 
   moveCursor(productId: string, { isEditing = false } = {}): void {
     this.isEditing = isEditing;
-    this.updateState({ cursorId: productId });
+    this.updateState({ cursorId: productId, wasLineBlank: !this.entries.has(productId) });
   }
 
   clear(): void {

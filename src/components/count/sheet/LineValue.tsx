@@ -23,6 +23,11 @@ export const LineValue = memo(function LineValue({
   const { sheet, product, format } = line;
   const enteredQty = useLineValue(sheet.draft, product.id, () => getLineQty(sheet, product.id));
   const flag = useLineValue(sheet.draft, product.id, () => getLineFlag(line));
+  const isSelected = useLineValue(
+    sheet.draft,
+    product.id,
+    () => isActive && !sheet.draft.isEditing,
+  );
   const referenceQty = sheet.referenceQuantities?.get(product.id) ?? null;
   const countedQty = flag === "recount" ? null : enteredQty;
   const replacedQty = flag === "recount" ? enteredQty : referenceQty;
@@ -41,6 +46,8 @@ export const LineValue = memo(function LineValue({
         tabular
         tone={countedQty === null && !isActive ? "muted" : VALUE_TONES[flag ?? "hint"]}
         aria-live={isActive ? "polite" : undefined}
+        // The highlight shows that the next digit replaces the figure.
+        className={isSelected && countedQty !== null ? "bg-accent-soft" : undefined}
         testID={isActive ? "count-active-value" : "count-value"}
       >
         {qty === null ? placeholder : format.formatQuantity(qty)}
