@@ -3,6 +3,7 @@ import type { ReactElement } from "react";
 import { AppShell } from "@/components/shell/AppShell";
 import { RootStack } from "@/components/shell/RootStack";
 import { ScreenError } from "@/components/ui";
+import { RoutePreloader } from "@/providers/routePreloading";
 
 export const ErrorBoundary = ScreenError;
 
@@ -13,6 +14,7 @@ export default function RootLayout(): ReactElement {
   return (
     <AppShell>
       <RootStack />
+      <RoutePreloader />
     </AppShell>
   );
 }

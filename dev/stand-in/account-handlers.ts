@@ -17,5 +17,6 @@ export const accountHandlers: RouteHandlers = {
     return {};
   },
   getShop: (_request, { shop }) => ({ settings: shop.settings, staff: shop.listAccounts() }),
+  listUsers: (_request, { shop }) => ({ items: shop.listUsers() }),
   listProducts: (_request, { shop }) => ({ items: shop.listProducts() }),
 };

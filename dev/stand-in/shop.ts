@@ -21,6 +21,7 @@ import {
   type Settings,
   type SignInResponse,
   type Timeline,
+  type User,
 } from "@fournil/domain";
 
 import { CATALOGUE } from "../demo/catalogue";
@@ -28,7 +29,7 @@ import { LOGINS } from "../demo/logins";
 
 const PRODUCTS_PER_SECTION = 6;
 
-type User = { account: Account; pin: string; lock: PinLock };
+type StoredUser = { account: Account; pin: string; lock: PinLock };
 
 /** The in-memory state of a shop that has the demo's users, a few products and no session yet. */
 export class StandInShop {
@@ -43,7 +44,7 @@ export class StandInShop {
   /** The serialized content of each accepted write. */
   readonly contentsByWriteId = new Map<string, string>();
   readonly changeListeners = new Set<(events: ChangeEvent[]) => void>();
-  private readonly users: User[];
+  private readonly users: StoredUser[];
   private idCount = 0;
 
   constructor(
@@ -72,6 +73,13 @@ export class StandInShop {
 
   listAccounts(): Account[] {
     return this.users.map((user) => user.account);
+  }
+
+  listUsers(): User[] {
+    return this.users.map(({ account, lock }) => ({
+      ...account,
+      lockedUntil: getActiveLockEnd(lock, this.getTime()),
+    }));
   }
 
   getAccount(id: string): Account {

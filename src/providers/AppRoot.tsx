@@ -4,16 +4,11 @@ import { useEffect, useState, type ReactElement } from "react";
 import { initializeI18n } from "@/locales";
 import { loadFonts } from "@/theme";
 
-import { loadFirstRoutes, useRoutePreloading, type Routes } from "./routePreloading";
+import { loadFirstRoutes, RoutesContext, type Routes } from "./routePreloading";
 import { ServicesProvider, type ServicesProviderProps } from "./ServicesProvider";
 
 interface AppRootProps extends Omit<ServicesProviderProps, "children"> {
   routes: Routes;
-}
-
-function Router({ routes }: { routes: Routes }): ReactElement {
-  useRoutePreloading(routes);
-  return <ExpoRoot context={routes} />;
 }
 
 export function AppRoot({ routes, ...serviceProps }: AppRootProps): ReactElement {
@@ -27,6 +22,8 @@ export function AppRoot({ routes, ...serviceProps }: AppRootProps): ReactElement
   }, [routes]);
 
   return (
-    <ServicesProvider {...serviceProps}>{isLoaded && <Router routes={routes} />}</ServicesProvider>
+    <ServicesProvider {...serviceProps}>
+      <RoutesContext value={routes}>{isLoaded && <ExpoRoot context={routes} />}</RoutesContext>
+    </ServicesProvider>
   );
 }

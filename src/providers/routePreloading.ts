@@ -1,7 +1,9 @@
-import type { ExpoRoot } from "expo-router";
-import { useEffect, type ComponentProps } from "react";
+import { usePathname, type ExpoRoot } from "expo-router";
+import { createContext, useContext, useEffect, type ComponentProps } from "react";
 
 export type Routes = ComponentProps<typeof ExpoRoot>["context"];
+
+export const RoutesContext = createContext<Routes | null>(null);
 
 const FIRST_ROUTE_PATTERN = /^\.\/(_layout|index|\(auth\)\/sign-in)\./;
 const PRELOAD_DELAY_MS = 200;
@@ -21,15 +23,20 @@ export function loadFirstRoutes(routes: Routes): Promise<void> {
  * On the web each route is a separate file. This fetches them all after the first screen, so that
  * an open tab reaches every screen with the link down. A phone's bundle already contains them.
  */
-export function useRoutePreloading(routes: Routes): void {
+export function RoutePreloader(): null {
+  const routes = useContext(RoutesContext);
+  const isRedirecting = usePathname() === "/";
+
   useEffect(() => {
-    if (process.env.EXPO_OS !== "web") return;
-    let timer = setTimeout(preloadRoutes, PRELOAD_DELAY_MS);
-    function preloadRoutes(): void {
+    if (process.env.EXPO_OS !== "web" || !routes || isRedirecting) return;
+    const preloadRoutes = (): void => {
       loadRoutes(routes, routes.keys()).catch(() => {
         timer = setTimeout(preloadRoutes, PRELOAD_RETRY_DELAY_MS);
       });
-    }
+    };
+    let timer = setTimeout(preloadRoutes, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
-  }, [routes]);
+  }, [isRedirecting, routes]);
+
+  return null;
 }

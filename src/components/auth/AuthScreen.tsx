@@ -1,3 +1,4 @@
+import { StatusBar } from "expo-status-bar";
 import Languages from "lucide-react-native/icons/languages";
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
@@ -43,6 +44,7 @@ export function AuthScreen({
       padded={false}
       banner={<BrandHeader compact={compact || isKeyboardVisible} />}
     >
+      <StatusBar style="light" />
       <View className="grow gap-3.5 px-5 pt-2">
         <View className="gap-0.5">
           <Text role="heading" variant="title">

@@ -19,7 +19,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureRoot>
       <View className="flex-1 bg-white">
-        <StatusBar style={isBannerVisible || !account ? "light" : "dark"} />
+        <StatusBar style={isBannerVisible ? "light" : "dark"} />
         {isBannerVisible && <OfflineBanner />}
         <ConsumedInsets edge={isBannerVisible ? "top" : null}>
           <IdleLock>

@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement, type ReactNode } from "react";
 import { AppState, Keyboard, View } from "react-native";
 
-import { DialogsHiddenContext } from "@/components/ui";
+import { DialogsHiddenContext, joinClasses } from "@/components/ui";
 import { useOptionalAccount } from "@/hooks/api";
 import { IDLE_RESOLUTION_MS, lockIfIdle, recordActivity, useIdleStore } from "@/stores/idleStore";
 
@@ -31,14 +31,19 @@ export function IdleLock({ children }: { children: ReactNode }): ReactElement {
   }, [isLocked]);
 
   return (
-    <>
+    <View className="flex-1">
       <View
-        className={isLocked ? "hidden" : "flex-1"}
+        aria-hidden={isLocked}
+        className={joinClasses("flex-1", isLocked && "web:hidden")}
         onTouchStart={isAdmin ? recordActivity : undefined}
       >
         <DialogsHiddenContext value={isLocked}>{children}</DialogsHiddenContext>
       </View>
-      {isLocked && <LockScreen />}
-    </>
+      {isLocked && (
+        <View className="absolute inset-0">
+          <LockScreen />
+        </View>
+      )}
+    </View>
   );
 }

@@ -36,6 +36,7 @@ export function useBuildEnvelope(): (finishedAt: string) => Promise<DeviceEnvelo
       const recordedAt = await resolveRecordedAt(finishedAt, t("timePrompt.signedCount"));
       if (!recordedAt) return null;
       const outbox = services.getOutbox();
+      await services.link.waitUntilVerified();
       await outbox.drain();
       const seq = await outbox.allocateSeq();
       const { deviceId } = useServerStore.getState();

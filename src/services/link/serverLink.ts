@@ -54,12 +54,17 @@ export class ServerLink {
     return this.statusCheck;
   }
 
+  /** Resolves once the link is known to be either online or offline. */
+  async waitUntilVerified(): Promise<void> {
+    if (useServerStore.getState().linkState === "connecting") await this.checkStatus();
+  }
+
   /** Runs `call` against the verified server, and updates the stores from its failure. */
   async runCall<Result>(
     token: string | null,
     call: (connection: Connection) => Promise<Result>,
   ): Promise<Result> {
-    if (useServerStore.getState().linkState === "connecting") await this.checkStatus();
+    await this.waitUntilVerified();
     const { server, linkState, deviceId } = useServerStore.getState();
     if (!server || linkState !== "online") throw new UnreachableError("The link is offline");
     try {
