@@ -4,6 +4,8 @@ export const PRICE_LIST_LIMITS = {
   fileBytes: LIMITS.bodyBytes,
   rowCount: LIMITS.lineCount,
   columnCount: 100,
+  /** The rows of a CSV file, empty ones included. */
+  csvRecordCount: 70_000,
   /** The total size of an xlsx file's XML parts after decompression. */
   uncompressedBytes: 16 * 1024 * 1024,
   /** The total area of an xlsx file's sheets, empty cells included. */

@@ -1,6 +1,11 @@
 import { normalizeText } from "../text";
-import { isCellFilled } from "./cells";
-import type { PriceListCell, PriceListColumn, PriceListRow } from "./constants";
+import { getCellText, isCellFilled } from "./cells";
+import {
+  PRICE_LIST_LIMITS,
+  type PriceListCell,
+  type PriceListColumn,
+  type PriceListRow,
+} from "./constants";
 import { parsePrice, type CurrencyNotation } from "./prices";
 
 const HEADER_SEARCH_ROW_COUNT = 30;
@@ -27,7 +32,7 @@ export type ColumnIndexes = Record<PriceListColumn, number | null>;
 
 /** "Prix unitaire (FCFA)" is "prixunitaire" in XAF. Any other unit stays, so it matches nothing. */
 function getHeaderKey(cell: PriceListCell, { markers }: CurrencyNotation): string {
-  const words = normalizeText(String(cell)).split(/[\s_.,:*'"/()[\]#-]+/);
+  const words = normalizeText(getCellText(cell)).split(/[\s_.,:*'"/()[\]#-]+/);
   return words.filter((word) => !markers.includes(word)).join("");
 }
 
@@ -45,7 +50,9 @@ export function recognizeColumns(
   cells: PriceListCell[],
   notation: CurrencyNotation,
 ): ColumnIndexes {
-  const headerKeys = cells.map((cell) => getHeaderKey(cell, notation));
+  const headerKeys = cells
+    .slice(0, PRICE_LIST_LIMITS.columnCount)
+    .map((cell) => getHeaderKey(cell, notation));
   return {
     nameColumn: findColumnIndex(headerKeys, HEADER_PATTERNS.nameColumn),
     priceColumn: findColumnIndex(headerKeys, HEADER_PATTERNS.priceColumn),

@@ -4,7 +4,7 @@ import type { PriceListOptions, PriceListPreview, ProductFields } from "../schem
 import { getCellText, isCellFilled } from "./cells";
 import { PRICE_LIST_LIMITS, type PriceListRow } from "./constants";
 import { findHeader, recognizeColumns, type ColumnIndexes } from "./headers";
-import type { CurrencyNotation } from "./prices";
+import { hasThreeDecimals, type CurrencyNotation } from "./prices";
 import { createProblem, truncateValue } from "./problems";
 import { parseRow, type RowFormat } from "./rows";
 
@@ -98,7 +98,8 @@ export function previewPriceList(
 
   const columnIndexes = selectColumns(recognizeColumns(header?.cells ?? [], notation), options);
   const layout = { columns: listColumns(header, dataRows), ...columnIndexes };
-  if (columnIndexes.nameColumn === null || columnIndexes.priceColumn === null) {
+  const { nameColumn, priceColumn } = columnIndexes;
+  if (nameColumn === null || priceColumn === null) {
     const problem = createProblem(header?.rowNumber ?? 1, "columns_unknown");
     return { products: [], problems: [problem], ...layout };
   }
@@ -108,6 +109,7 @@ export function previewPriceList(
     ...columnIndexes,
     columnCount: firstTableRow?.cells.length ?? 1,
     notation,
+    columnHasThreeDecimals: dataRows.some(({ cells }) => hasThreeDecimals(cells[priceColumn])),
     defaultSection: options.section,
   };
   return { ...parseRows(dataRows, format, existingProducts), ...layout };

@@ -13,6 +13,8 @@ const AFFIX_PATTERN = /^([^\d-]*)(-?\d(?:.*\d)?)(\D*)$/;
 const PLAIN_PATTERN = /^(-?\d+)(?:[.,](\d+))?$/;
 /** "3 000", "3.000" or "3,000.00". The decimal separator differs from the group separator. */
 const GROUPED_PATTERN = /^(-?[1-9]\d{0,2}([ .,'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
+/** "3000.000" or "3,000.000", whose last three digits cannot be a group. */
+const THREE_DECIMALS_PATTERN = /(\d{4}[.,]|[ ,]\d{3}\.|[ .]\d{3},)\d{3}(?!\d)/;
 
 export type CurrencyNotation = {
   decimals: number;
@@ -69,8 +71,19 @@ function extractNumberText(text: string, markers: string[]): string | null {
   return affixes.every((affix) => markers.includes(normalizeMarker(affix))) ? numberText : null;
 }
 
-/** Converts a price in major units, as people write it, to the currency's smallest unit. */
-export function parsePrice(cell: PriceListCell, notation: CurrencyNotation): ParsedPrice {
+export function hasThreeDecimals(cell: PriceListCell | undefined): boolean {
+  return typeof cell === "string" && THREE_DECIMALS_PATTERN.test(getCellText(cell));
+}
+
+/**
+ * Converts a price in major units, as people write it, to the currency's smallest unit.
+ * `columnHasThreeDecimals` makes "450.000" ambiguous even in a currency with no decimals.
+ */
+export function parsePrice(
+  cell: PriceListCell,
+  notation: CurrencyNotation,
+  { columnHasThreeDecimals = false } = {},
+): ParsedPrice {
   const { decimals, markers } = notation;
   if (typeof cell === "number") return convertToMinorUnits(cell, decimals);
   const text = getCellText(cell);
@@ -82,7 +95,8 @@ export function parsePrice(cell: PriceListCell, notation: CurrencyNotation): Par
   const groupedValue = parseGroupedNumber(numberText);
   // "1.500" has both readings, and only a currency with 0 or 3 decimals excludes one of them.
   if (plainValue !== null && groupedValue !== null) {
-    if (decimals === 0) return convertToMinorUnits(groupedValue, decimals);
+    if (decimals === 0 && !columnHasThreeDecimals)
+      return convertToMinorUnits(groupedValue, decimals);
     if (decimals === 3) return convertToMinorUnits(plainValue, decimals);
     return { code: "price_ambiguous" };
   }

@@ -14,7 +14,8 @@ const MESSAGES: Record<PriceListProblemCode, (value: string) => string> = {
   name_invalid: (value) => `name "${value}" contains a control or replacement character`,
   price_missing: (value) => `price of "${value}" is empty`,
   price_invalid: (value) => `price "${value}" is not an amount in the shop's currency`,
-  price_ambiguous: (value) => `price "${value}" is ambiguous; write it without a group separator`,
+  price_ambiguous: (value) =>
+    `price "${value}" is ambiguous; write it without a group separator or a third decimal`,
   price_too_precise: (value) => `price "${value}" has more decimals than the shop's currency`,
   price_out_of_range: (value) => `price "${value}" is outside 0 to ${LIMITS.unitPrice} minor units`,
   section_missing: (value) => `"${value}" names neither section; set the section parameter`,

@@ -14,6 +14,7 @@ const TOTAL_PATTERN =
 export type RowFormat = ColumnIndexes & {
   columnCount: number;
   notation: CurrencyNotation;
+  columnHasThreeDecimals: boolean;
   defaultSection: Section | undefined;
 };
 
@@ -39,6 +40,7 @@ function findNameProblem(name: string): PriceListProblemCode | null {
 
 export function parseRow(row: PriceListRow, format: RowFormat): ProductFields | PriceListProblem {
   const { rowNumber } = row;
+  const { notation, columnHasThreeDecimals } = format;
   const name = getCellText(getCell(row, format.nameColumn));
   if (row.hasUnmatchedQuote) return createProblem(rowNumber, "unmatched_quote");
   if (hasExtraCells(row, format)) return createProblem(rowNumber, "extra_cells", name);
@@ -46,7 +48,7 @@ export function parseRow(row: PriceListRow, format: RowFormat): ProductFields | 
   if (nameProblem) return createProblem(rowNumber, nameProblem, name);
 
   const priceCell = getCell(row, format.priceColumn);
-  const price = parsePrice(priceCell, format.notation);
+  const price = parsePrice(priceCell, notation, { columnHasThreeDecimals });
   if ("code" in price) return createProblem(rowNumber, price.code, getCellText(priceCell) || name);
 
   const sectionText = getCellText(getCell(row, format.sectionColumn));

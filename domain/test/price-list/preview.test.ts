@@ -79,6 +79,21 @@ describe("rows", () => {
     });
   });
 
+  test("reads mixed spellings of a price in one column", () => {
+    const rows = ["3 000 FCFA", "3.000", "3000.00"].map((price) => [
+      `Cake ${price}`,
+      price,
+      "pastry",
+    ]);
+    const { products } = previewTable([HEADER, ...rows]);
+    expect(products.map(({ unitPrice }) => unitPrice)).toEqual([3000, 3000, 3000]);
+  });
+
+  test("does not read 450.000 as thousands in a column with three decimals", () => {
+    const table = [HEADER, ["Cake", "3000.000", "pastry"], ["Flan", "450.000", "pastry"]];
+    expect(previewTable(table).problems).toMatchObject([{ row: 3, code: "price_ambiguous" }]);
+  });
+
   test("accepts one name at several prices", () => {
     const { products } = previewTable([HEADER, BAGUETTE_ROW, ["Baguette", "200", "bakery"]]);
     expect(products).toEqual([BAGUETTE, { ...BAGUETTE, unitPrice: 200 }]);

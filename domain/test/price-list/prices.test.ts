@@ -16,6 +16,7 @@ test.each([
   "XAF 3000",
   "3000 frs.",
   " 3000F ",
+  "３０００",
   3000,
   2999.9999999999995,
 ])("reads %j as 3000 in XAF", (cell) => {
@@ -38,6 +39,8 @@ test.each([
   ["XAF", "gratuit", "price_invalid"],
   ["XAF", "3 €", "price_invalid"],
   ["XAF", "3k", "price_invalid"],
+  ["XAF", "150¹", "price_invalid"],
+  ["XAF", "1.23E+04", "price_invalid"],
   ["XAF", "100/150", "price_invalid"],
   ["XAF", "30 00", "price_invalid"],
   ["XAF", "(150)", "price_invalid"],

@@ -2,6 +2,7 @@ import {
   DomainError,
   findRecognizedHeader,
   isCellFilled,
+  PRICE_LIST_LIMITS,
   type CurrencyNotation,
   type PriceListRow,
 } from "@fournil/domain";
@@ -21,7 +22,16 @@ function decodeText(bytes: Buffer): string {
 }
 
 function parseCsv(text: string, delimiter: string): PriceListRow[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: "\n" });
+  const { csvRecordCount, rowCount } = PRICE_LIST_LIMITS;
+  const { data, errors } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: "\n",
+    preview: csvRecordCount + 1,
+  });
+  if (data.length > csvRecordCount) {
+    const message = `The file has over ${csvRecordCount} rows; the limit is ${rowCount} products`;
+    throw new DomainError("too_large", message);
+  }
   const malformedIndexes = new Set(errors.map(({ row }) => row));
   return data.flatMap((cells, index) =>
     cells.some(isCellFilled)

@@ -46,3 +46,7 @@ test("says how to save a file that is not UTF-8", () => {
   const bytes = Buffer.from("nom,prix\nÉclair,600", "latin1");
   expect(() => previewCsv(bytes)).toThrow('save it as "CSV UTF-8"');
 });
+
+test("stops parsing a file with too many rows", () => {
+  expect(() => previewCsv("a\n".repeat(100_000))).toThrow("over 70000 rows");
+});
