@@ -107,7 +107,8 @@ export const products = {
       name_invalid: "“{{value}}” has an unreadable character.",
       price_missing: "“{{value}}” has no price.",
       price_invalid: "“{{value}}” is not a price in the shop’s currency.",
-      price_ambiguous: "“{{value}}” can be read in two ways. Write it with no thousands separator.",
+      price_ambiguous:
+        "“{{value}}” can be read in two ways. Write it with no thousands separator or third decimal.",
       price_too_precise: "“{{value}}” has more decimals than the shop’s currency.",
       price_out_of_range: "“{{value}}” is not between 0 and {{maxPrice}}.",
       section_missing: "“{{value}}” has no section. Choose one above.",

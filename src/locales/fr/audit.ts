@@ -130,7 +130,7 @@ export const audit: Translation<typeof english> = {
     loss: "perte pour la boutique",
   },
   warnings: {
-    count_error: "erreur d’inventaire",
+    count_error: "erreur de comptage",
     late_movement: "mouvement tardif",
     reversed_return: "retour annulé",
     cancelled_handover: "passation annulée",

@@ -113,7 +113,7 @@ export const products: Translation<typeof english> = {
       price_missing: "« {{value}} » n’a pas de prix.",
       price_invalid: "« {{value}} » n’est pas un prix dans la devise de la boutique.",
       price_ambiguous:
-        "« {{value}} » peut se lire de deux façons. Écrivez-le sans séparateur de milliers.",
+        "« {{value}} » peut se lire de deux façons. Écrivez-le sans séparateur de milliers ni troisième décimale.",
       price_too_precise: "« {{value}} » a plus de décimales que la devise de la boutique.",
       price_out_of_range: "« {{value}} » n’est pas entre 0 et {{maxPrice}}.",
       section_missing: "« {{value}} » n’a pas de rayon. Choisissez-en un plus haut.",
