@@ -78,6 +78,12 @@ test("the owner edits a product beside a list of 1,180", async ({ shop, staff, o
     await pressButton(page, "Keep editing");
     await expect(page.getByRole("switch", { name: "Active" })).not.toBeChecked();
   });
+
+  await test.step("rotating a tablet keeps unsaved input", async () => {
+    await page.setViewportSize({ width: 800, height: 1280 });
+    await expect(page.getByTestId("product-list")).toBeHidden();
+    await expect(page.getByRole("switch", { name: "Active" })).not.toBeChecked();
+  });
 });
 
 test("the owner arranges the shelf order", async ({ staff, openPhone }) => {

@@ -11,7 +11,7 @@ import User from "lucide-react-native/icons/user";
 import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
-import { IconTile, Text, type IconComponent, type Tone } from "@/components/ui";
+import { IconTile, Text, useIsWideLayout, type IconComponent, type Tone } from "@/components/ui";
 import { useServerStore } from "@/stores/serverStore";
 
 import type { AuditContext } from "./auditSnapshot";
@@ -42,6 +42,13 @@ export const AuditRow = memo(function AuditRow({ entry, context }: AuditRowProps
   const isOwnDevice = useServerStore((state) => state.deviceId === entry.deviceId);
   const { icon, tone } = TILE_BY_ENTITY[entry.entity];
   const showsDevice = entry.entity === "access" && entry.deviceId !== null;
+  const isWide = useIsWideLayout();
+
+  const details = listAuditDetails(entry, context).map(({ label, before, after }) => (
+    <Text key={label} variant="caption">
+      {before === null ? t("value", { label, after }) : t("change", { label, before, after })}
+    </Text>
+  ));
 
   return (
     <View className="flex-row items-start gap-2.5 px-3.5 py-2.5" testID="audit-entry">
@@ -50,16 +57,13 @@ export const AuditRow = memo(function AuditRow({ entry, context }: AuditRowProps
         <Text variant="label" weight="semibold">
           {buildAuditSentence(entry, context)}
         </Text>
-        {listAuditDetails(entry, context).map(({ label, before, after }) => (
-          <Text key={label} variant="caption">
-            {before === null ? t("value", { label, after }) : t("change", { label, before, after })}
-          </Text>
-        ))}
+        {!isWide && details}
         <Text variant="caption" tone="muted">
           {format.formatDayAndTime(entry.at, "date")}
           {showsDevice && ` · ${t(isOwnDevice ? "ownDevice" : "otherDevice")}`}
         </Text>
       </View>
+      {isWide && <View className="w-2/5 gap-0.5">{details}</View>}
     </View>
   );
 });

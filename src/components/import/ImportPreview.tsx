@@ -1,9 +1,10 @@
-import { LIMITS, type PriceListProblem, type ProductFields } from "@fournil/domain";
-import { useState, type ReactElement } from "react";
+import { LIMITS, normalizeText, type PriceListProblem, type ProductFields } from "@fournil/domain";
+import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { ProductRow } from "@/components/products/ProductRow";
 import { CardList, ListRow, Notice, SegmentedControl } from "@/components/ui";
+import { useProducts } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 
 import type { PreviewProps } from "./ColumnFields";
@@ -18,10 +19,19 @@ function isDuplicate({ code }: PriceListProblem): boolean {
   return code === "product_exists" || code === "repeated_row";
 }
 
+function getNameKey({ section, name }: ProductFields): string {
+  return `${section}:${normalizeText(name)}`;
+}
+
 export function ImportPreview(props: PreviewProps): ReactElement {
   const { products, problems } = props.preview;
   const { t } = useTranslation("products");
   const { formatMoney, formatQuantity } = useFormat();
+  const existingProducts = useProducts().products;
+  const existingNameKeys = useMemo(
+    () => new Set(existingProducts.map(getNameKey)),
+    [existingProducts],
+  );
   const [selectedTab, setSelectedTab] = useState<Tab>("products");
   const itemsByTab: Record<Tab, PreviewItem[]> = {
     products,
@@ -35,8 +45,12 @@ export function ImportPreview(props: PreviewProps): ReactElement {
   const problemCount = itemsByTab.problems.length;
 
   function renderItem({ item }: { item: PreviewItem }): ReactElement {
-    if ("unitPrice" in item)
-      return <ProductRow product={item} priceText={formatMoney(item.unitPrice)} />;
+    if ("unitPrice" in item) {
+      const warning = existingNameKeys.has(getNameKey(item)) ? t("import.otherPrice") : undefined;
+      return (
+        <ProductRow product={item} priceText={formatMoney(item.unitPrice)} warning={warning} />
+      );
+    }
     const description = t(`import.problems.${item.code}`, {
       value: item.value,
       maxLength: formatQuantity(LIMITS.nameLength),

@@ -7,21 +7,29 @@ import { ListRow, Text } from "@/components/ui";
 interface ProductRowProps {
   product: ProductFields & { active?: boolean };
   priceText: string;
+  /** Shown after the section. */
+  warning?: string;
   selected?: boolean;
   onPress?: () => void;
 }
 
-export function ProductRow({ product, priceText, ...rowProps }: ProductRowProps): ReactElement {
+export function ProductRow({
+  product,
+  priceText,
+  warning,
+  ...rowProps
+}: ProductRowProps): ReactElement {
   const { t } = useTranslation(["products", "common"]);
   const { name, section, active = true } = product;
   const sectionLabel = t(`common:sections.${section}`);
+  const note = active ? warning : t("inactive");
 
   return (
     <ListRow
       {...rowProps}
       title={name}
-      subtitle={active ? sectionLabel : `${sectionLabel} · ${t("inactive")}`}
-      subtitleTone={active ? "muted" : "warning"}
+      subtitle={note ? `${sectionLabel} · ${note}` : sectionLabel}
+      subtitleTone={note ? "warning" : "muted"}
       right={
         <Text variant="label" weight="bold" tone={active ? "ink" : "muted"} tabular>
           {priceText}

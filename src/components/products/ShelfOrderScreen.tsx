@@ -1,4 +1,4 @@
-import { SECTIONS } from "@fournil/domain";
+import { SECTIONS, type Section } from "@fournil/domain";
 import { useLocalSearchParams } from "expo-router";
 import ArrowDownAZ from "lucide-react-native/icons/arrow-down-a-z";
 import ArrowDownWideNarrow from "lucide-react-native/icons/arrow-down-wide-narrow";
@@ -49,7 +49,11 @@ export function ShelfOrderScreen(): ReactElement {
     SECTIONS.find((value) => value === params.section) ?? products[0]?.section ?? SECTIONS[0],
   );
   const [searchText, setSearchText] = useState("");
-  const [selectedIds, setSelectedIds] = useState<string[]>([]);
+  const [selections, setSelections] = useState<Record<Section, string[]>>({
+    bakery: [],
+    pastry: [],
+  });
+  const selectedIds = selections[section];
   const sectionProducts = useMemo(
     () => orderedProducts.filter((product) => product.active && product.section === section),
     [orderedProducts, section],
@@ -57,10 +61,13 @@ export function ShelfOrderScreen(): ReactElement {
   const matchingProducts = useProductSearch(sectionProducts, searchText);
   const hasSelection = selectedIds.length > 0;
 
+  function setSelectedIds(productIds: string[]): void {
+    setSelections({ ...selections, [section]: productIds });
+  }
+
   function toggleSelection(productId: string): void {
-    setSelectedIds((ids) =>
-      ids.includes(productId) ? ids.filter((id) => id !== productId) : [...ids, productId],
-    );
+    const otherIds = selectedIds.filter((id) => id !== productId);
+    setSelectedIds(selectedIds.includes(productId) ? otherIds : [...otherIds, productId]);
   }
 
   function moveSelection(target: MoveTarget): void {
@@ -163,7 +170,7 @@ export function ShelfOrderScreen(): ReactElement {
         }
         testID="shelf-order-list"
       />
-      <DiscardGuard dirty={isDirty || hasSelection} />
+      <DiscardGuard dirty={isDirty || SECTIONS.some((value) => selections[value].length > 0)} />
     </Screen>
   );
 }

@@ -1,10 +1,8 @@
 import { isActiveAdmin, type User } from "@fournil/domain";
-import UserCheck from "lucide-react-native/icons/user-check";
-import UserX from "lucide-react-native/icons/user-x";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Button, Card, ConfirmDialog, PinDialog, showToast, Text } from "@/components/ui";
+import { Button, ConfirmDialog, PinDialog, showToast } from "@/components/ui";
 import { useApiMutation } from "@/hooks/api";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 
@@ -46,12 +44,10 @@ export function UserActivation({ user }: { user: User }): ReactElement {
   };
 
   return (
-    <Card variant="tinted" className="mt-2 gap-2.5">
-      <Text variant="label">{t(`${action}.status`)}</Text>
+    <>
       <Button
         variant="outline"
         size="sm"
-        icon={active ? UserCheck : UserX}
         label={t(`${action}.label`)}
         onPress={() => setDialogAction(action)}
       />
@@ -69,6 +65,6 @@ export function UserActivation({ user }: { user: User }): ReactElement {
           onConfirm={() => saveActivation()}
         />
       )}
-    </Card>
+    </>
   );
 }

@@ -97,10 +97,15 @@ export function UserForm({ user, onDirtyChange, onSaved, onBack }: UserFormProps
   );
 
   return (
-    <Screen title={user?.name ?? t("newUser")} onBack={onBack} footer={footer}>
-      {user && <LockNotice user={user} />}
+    <Screen
+      title={user?.name ?? t("newUser")}
+      onBack={onBack}
+      right={user && <UserActivation user={user} />}
+      footer={footer}
+    >
+      {user && !user.active && <Notice tone="neutral">{t("inactiveNotice")}</Notice>}
+      {user?.active && <LockNotice user={user} />}
       <UserFields control={control} user={user} />
-      {user && <UserActivation user={user} />}
       {pinRequest && (
         <PinDialog
           visible

@@ -82,6 +82,7 @@ export const products = {
     },
     problemCount_one: "{{count}} row has a problem and will be left out.",
     problemCount_other: "{{count}} rows have a problem and will be left out.",
+    otherPrice: "Already exists at another price",
     noNewProducts: "No new product to import.",
     submit_one: "Import {{count}} product",
     submit_other: "Import {{count}} products",

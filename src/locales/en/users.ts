@@ -48,13 +48,12 @@ export const users = {
     unlock: "Lift the lock",
   },
   deactivate: {
-    status: "When someone leaves the shop, deactivate their account. Their records stay.",
     label: "Deactivate",
     title: "Deactivate {{name}}?",
     description: "This signs them out everywhere. You can reactivate the account later.",
   },
+  inactiveNotice: "This account is deactivated, and cannot sign in.",
   reactivate: {
-    status: "This account is deactivated, and cannot sign in.",
     label: "Reactivate",
     title: "Reactivate {{name}}?",
     description: "They will be able to sign in with their PIN again.",

@@ -86,6 +86,7 @@ export const products: Translation<typeof english> = {
     },
     problemCount_one: "{{count}} ligne à corriger ne sera pas importée.",
     problemCount_other: "{{count}} lignes à corriger ne seront pas importées.",
+    otherPrice: "Existe déjà à un autre prix",
     noNewProducts: "Aucun nouveau produit à importer.",
     submit_one: "Importer {{count}} produit",
     submit_other: "Importer {{count}} produits",

@@ -2,7 +2,7 @@ import type { users as english } from "../en/users";
 import type { Translation } from "../translation";
 
 export const users: Translation<typeof english> = {
-  title: "Utilisateurs",
+  title: "Équipe",
   activeCount_one: "{{count}} compte actif",
   activeCount_other: "{{count}} comptes actifs",
   add: "Ajouter un utilisateur",
@@ -52,14 +52,12 @@ export const users: Translation<typeof english> = {
     unlock: "Débloquer",
   },
   deactivate: {
-    status:
-      "Si cette personne quitte la boutique, désactivez son compte. Son historique est conservé.",
     label: "Désactiver",
     title: "Désactiver {{name}} ?",
     description: "Ce compte sera déconnecté partout. Vous pourrez le réactiver plus tard.",
   },
+  inactiveNotice: "Ce compte est désactivé et ne peut pas se connecter.",
   reactivate: {
-    status: "Ce compte est désactivé et ne peut pas se connecter.",
     label: "Réactiver",
     title: "Réactiver {{name}} ?",
     description: "Cette personne pourra de nouveau se connecter avec son code PIN.",
