@@ -28,7 +28,7 @@ export function DashboardFigures({ query }: { query: RangeQuery }): ReactElement
   function openSessions(sellerId: string): void {
     router.navigate({
       pathname: "/admin/sessions",
-      params: { sellerId, from: query.from, to: query.to },
+      params: { ...query, sellerId },
     });
   }
 

@@ -116,6 +116,7 @@ export const reports = {
     method: "A surplus never offsets a shortfall. An open session adds to neither.",
   },
   blankSheet: {
+    screenTitle: "Blank count sheet",
     title: "Count sheet",
     introduction:
       "Print a few in advance, for when every phone is flat. One sheet holds a session’s counts, deliveries and takings.",

@@ -21,7 +21,7 @@ export const reports: Translation<typeof english> = {
     noShortfall: "Sans manquant",
     shortfall: "Manque\u00a0{{amount}}",
     surplus: "excédent\u00a0{{amount}}",
-    excused: "excusé\u00a0{{amount}}",
+    excused: "justifié\u00a0{{amount}}",
     sold: "vendu\u00a0{{amount}}",
   },
   print: {
@@ -120,15 +120,16 @@ export const reports: Translation<typeof english> = {
     shortfalls: "Manquants",
     shortfallRate: "Taux de manquant",
     rate: "Taux\u00a0: {{rate}}",
-    excused: "Excusé",
-    notExcused: "Manquants non excusés",
-    notExcusedAmount: "Non excusé\u00a0: {{amount}}",
+    excused: "Justifié",
+    notExcused: "Manquants non justifiés",
+    notExcusedAmount: "Non justifié\u00a0: {{amount}}",
     surpluses: "Excédents",
     summedApart: "Comptés à part",
     method:
       "Un excédent ne compense jamais un manquant. Un service en cours n’entre dans aucun des deux.",
   },
   blankSheet: {
+    screenTitle: "Fiche d’inventaire vierge",
     title: "Fiche d’inventaire",
     introduction:
       "Imprimez-en d’avance, pour le jour où tous les téléphones sont déchargés. Une fiche contient les inventaires, les réceptions et les versements d’un service.",

@@ -25,11 +25,10 @@ export function BlankSheetScreen(): ReactElement {
   const [section, setSection] = useState<Section>("bakery");
   const products = allProducts.filter((product) => product.active && product.section === section);
   const hasProducts = products.length > 0;
-  const title = t("blankSheet.title");
 
   function renderContent(): PrintedContent {
     return {
-      title,
+      title: t("blankSheet.title"),
       subtitle: t(`common:sections.${section}`),
       body: renderBlankSheet(wording, products),
     };
@@ -47,7 +46,7 @@ export function BlankSheetScreen(): ReactElement {
 
   return (
     <Screen
-      title={title}
+      title={t("blankSheet.screenTitle")}
       back
       scroll={false}
       footer={hasProducts && <PrintActions renderContent={renderContent} />}

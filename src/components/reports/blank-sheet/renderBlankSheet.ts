@@ -8,10 +8,16 @@ import type { ReportWording } from "../useReportWording";
 const SPARE_ROW_COUNT = 3;
 
 const STYLE = html`<style>
+  .grid th,
+  .grid td {
+    padding-block: 0.5mm;
+  }
+  .closing {
+    break-inside: avoid;
+  }
   .fields {
     table-layout: fixed;
     margin-bottom: 4mm;
-    break-inside: avoid;
   }
   .fields td {
     height: 8mm;
@@ -85,11 +91,13 @@ export function renderBlankSheet(wording: ReportWording, products: Product[]): S
   const methodLabels = PAYMENT_METHODS.map((method) => t(`common:paymentMethods.${method}`));
 
   return html`${STYLE} ${renderBlankFields(sessionLabels)} ${renderProductTable(wording, products)}
-    <h2>${t("blankSheet.takings")}</h2>
-    ${renderBlankFields([...methodLabels, t("common:total")])}
-    <div class="signatures">
-      <p>${t("blankSheet.outgoingSeller")}</p>
-      <p>${t("blankSheet.incomingSeller")}</p>
-      <p>${t("common:roles.clerk")}</p>
-    </div>`;
+    <section class="closing">
+      <h2>${t("blankSheet.takings")}</h2>
+      ${renderBlankFields([...methodLabels, t("common:total")])}
+      <div class="signatures">
+        <p>${t("blankSheet.outgoingSeller")}</p>
+        <p>${t("blankSheet.incomingSeller")}</p>
+        <p>${t("common:roles.clerk")}</p>
+      </div>
+    </section>`;
 }

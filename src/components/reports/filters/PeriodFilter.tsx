@@ -3,11 +3,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Chip, ChipRow, getMonth, MonthNavigator, RangePickerDialog } from "@/components/ui";
+import { getMonth, MonthNavigator, RangePickerDialog, SegmentedControl } from "@/components/ui";
 import { useToday } from "@/hooks/api";
 
-import { RELATIVE_PERIOD_KINDS } from "./period";
+import { RELATIVE_PERIOD_KINDS, type ReportPeriod } from "./period";
 import type { PeriodSelection } from "./usePeriod";
+
+const PERIOD_KINDS = [...RELATIVE_PERIOD_KINDS, "month", "range"] as const;
 
 export function PeriodFilter({ selection }: { selection: PeriodSelection }): ReactElement {
   const { period, setPeriod, range } = selection;
@@ -15,28 +17,20 @@ export function PeriodFilter({ selection }: { selection: PeriodSelection }): Rea
   const today = useToday();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
 
+  function selectKind(kind: ReportPeriod["kind"]): void {
+    if (kind === "range") setIsPickerVisible(true);
+    else if (kind === "month") setPeriod({ kind, month: getMonth(today) });
+    else setPeriod({ kind });
+  }
+
   return (
-    <View role="group" aria-label={t("period.label")} className="max-w-xl">
-      <ChipRow>
-        {RELATIVE_PERIOD_KINDS.map((kind) => (
-          <Chip
-            key={kind}
-            label={t(`period.${kind}`)}
-            selected={period.kind === kind}
-            onPress={() => setPeriod({ kind })}
-          />
-        ))}
-        <Chip
-          label={t("period.month")}
-          selected={period.kind === "month"}
-          onPress={() => setPeriod({ kind: "month", month: getMonth(today) })}
-        />
-        <Chip
-          label={t("period.range")}
-          selected={period.kind === "range"}
-          onPress={() => setIsPickerVisible(true)}
-        />
-      </ChipRow>
+    <View>
+      <SegmentedControl
+        label={t("period.label")}
+        options={PERIOD_KINDS.map((kind) => ({ value: kind, label: t(`period.${kind}`) }))}
+        value={period.kind}
+        onChange={selectKind}
+      />
       {period.kind === "month" && (
         <MonthNavigator
           month={period.month}

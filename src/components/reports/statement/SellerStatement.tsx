@@ -2,7 +2,14 @@ import type { StaffMember } from "@fournil/domain";
 import type { ReactElement, ReactNode } from "react";
 
 import { QueryFallback } from "@/components/shell/QueryFallback";
-import { CardList, EmptyState, Screen, SectionHeading } from "@/components/ui";
+import {
+  CardList,
+  EmptyState,
+  Screen,
+  SectionHeading,
+  SplitView,
+  useIsWideLayout,
+} from "@/components/ui";
 import { useStatement } from "@/hooks/api/useSessions";
 
 import { joinDetails } from "../joinDetails";
@@ -21,23 +28,44 @@ interface SellerStatementProps {
 export function SellerStatement({ seller, month, filters }: SellerStatementProps): ReactElement {
   const wording = useReportWording();
   const { t, formatDay } = wording;
+  const isWide = useIsWideLayout();
   const query = useStatement(seller.id, month);
-  const statement = query.data?.sessions.length ? query.data : null;
+  const sessions = query.data?.sessions ?? [];
+  const statement = sessions.length > 0 ? query.data : undefined;
   const title = t("statement.title");
   const subtitle = joinDetails(seller.name, formatDay(month, "month"));
 
-  const header = (
+  const overview = (
     <>
       {filters}
-      {statement && (
-        <>
-          <StatementTotals statement={statement} />
-          <SectionHeading
-            title={t("statement.sessionCount", { count: statement.sessions.length })}
-          />
-        </>
-      )}
+      {statement && <StatementTotals statement={statement} />}
     </>
+  );
+
+  const sessionList = (
+    <CardList
+      data={sessions}
+      keyExtractor={(session) => session.id}
+      renderItem={({ item }) => <StatementRow session={item} />}
+      header={
+        <>
+          {!isWide && overview}
+          {statement && (
+            <SectionHeading title={t("statement.sessionCount", { count: sessions.length })} />
+          )}
+        </>
+      }
+      empty={
+        query.data ? (
+          <EmptyState
+            title={t("statement.empty.title")}
+            description={t("statement.empty.description")}
+          />
+        ) : (
+          <QueryFallback query={query} />
+        )
+      }
+    />
   );
 
   const footer = statement && (
@@ -47,23 +75,13 @@ export function SellerStatement({ seller, month, filters }: SellerStatementProps
   );
 
   return (
-    <Screen title={title} subtitle={subtitle} back scroll={false} width="wide" footer={footer}>
-      <CardList
-        data={statement?.sessions ?? []}
-        keyExtractor={(session) => session.id}
-        renderItem={({ item }) => <StatementRow session={item} />}
-        header={header}
-        empty={
-          query.data ? (
-            <EmptyState
-              title={t("statement.empty.title")}
-              description={t("statement.empty.description")}
-            />
-          ) : (
-            <QueryFallback query={query} />
-          )
-        }
-      />
-    </Screen>
+    <SplitView
+      list={
+        <Screen title={title} subtitle={subtitle} back scroll={isWide} footer={footer}>
+          {isWide ? overview : sessionList}
+        </Screen>
+      }
+      detail={<Screen scroll={false}>{sessionList}</Screen>}
+    />
   );
 }

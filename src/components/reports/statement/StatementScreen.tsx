@@ -4,14 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import {
-  EmptyState,
-  getMonth,
-  MonthNavigator,
-  Screen,
-  SelectField,
-  useIsWideLayout,
-} from "@/components/ui";
+import { EmptyState, getMonth, MonthNavigator, Screen, SelectField } from "@/components/ui";
 import { useToday } from "@/hooks/api";
 
 import { SellerStatement } from "./SellerStatement";
@@ -19,7 +12,6 @@ import { useStatementSellers } from "./useStatementSellers";
 
 export function StatementScreen(): ReactElement {
   const { t } = useTranslation(["reports", "common"]);
-  const isWide = useIsWideLayout();
   const today = useToday();
   const { sellerId } = useLocalSearchParams<{ sellerId?: string }>();
   const [month, setMonth] = useState(getMonth(today));
@@ -42,18 +34,15 @@ export function StatementScreen(): ReactElement {
   }
 
   const filters = (
-    <View className={isWide ? "flex-row items-center gap-2" : "gap-1"}>
+    <View className="gap-1">
       <SelectField
         label={t("common:roles.seller")}
         hideLabel
         options={sellers.map(({ id, name }) => ({ value: id, label: name }))}
         value={seller.id}
         onChange={(id) => router.setParams({ sellerId: id })}
-        className={isWide ? "flex-1" : undefined}
       />
-      <View className={isWide ? "flex-1" : undefined}>
-        <MonthNavigator month={month} maxDay={today} onChange={setMonth} />
-      </View>
+      <MonthNavigator month={month} maxDay={today} onChange={setMonth} />
     </View>
   );
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Notice, StatTile, useIsWideLayout } from "@/components/ui";
+import { Notice, StatTile } from "@/components/ui";
 
 import { useReportWording } from "../useReportWording";
 import { describeUnclosedSessions, type Statement } from "./statement";
@@ -9,15 +9,13 @@ import { describeUnclosedSessions, type Statement } from "./statement";
 export function StatementTotals({ statement }: { statement: Statement }): ReactElement {
   const wording = useReportWording();
   const { t, formatMoney, formatPercent, formatQuantity } = wording;
-  const isWide = useIsWideLayout();
   const { totals } = statement;
   const unclosedMessage = describeUnclosedSessions(wording, statement);
-  const pairClass = isWide ? "flex-1 flex-row gap-2" : "flex-row gap-2";
 
   return (
     <>
-      <View className={isWide ? "flex-row gap-2" : "gap-2"} testID="statement-totals">
-        <View className={pairClass}>
+      <View className="gap-2" testID="statement-totals">
+        <View className="flex-row gap-2">
           <StatTile
             label={t("common:sold")}
             value={formatMoney(totals.soldValue)}
@@ -33,7 +31,7 @@ export function StatementTotals({ statement }: { statement: Statement }): ReactE
             tone={totals.shortfall > 0 ? "danger" : "good"}
           />
         </View>
-        <View className={pairClass}>
+        <View className="flex-row gap-2">
           <StatTile
             label={t("statement.excused")}
             value={formatMoney(totals.excused)}
