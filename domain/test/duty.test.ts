@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from "vitest";
 import * as domain from "../src";
-import { createSeller, TestSection } from "./support/test-section";
+import { ADMIN, createSeller, TestSection } from "./support/test-section";
 
 let section: TestSection;
 let sessionId: string;
@@ -117,5 +117,50 @@ describe("listStockEvents", () => {
     });
     section.execute(domain.answerDeliveryQuery("query", { answer: "upheld" }));
     expect(listKinds()).toEqual(["receipt", "answer"]);
+  });
+});
+
+describe("listSessionEvents, after a handover with one correction", () => {
+  let incomingId: string;
+  const listEvents = (id: string) => domain.listSessionEvents(section.getSession(id));
+  const listKinds = (id: string) => listEvents(id).map(({ kind }) => kind);
+
+  beforeEach(() => {
+    const lineId = section.recordReceipt({ baguette: 200 });
+    section.execute(domain.queryDelivery(lineId, { id: "query", qty: 180 }), {
+      by: createSeller("aicha"),
+    });
+    incomingId = section.handOver(sessionId, "brice", { baguette: 15, loaf: 0 }, { baguette: 13 });
+  });
+
+  it("reports the correction to the outgoing seller only", () => {
+    expect([sessionId, incomingId].map(listKinds)).toEqual([["correction"], []]);
+  });
+
+  it("reports a ruling once to each seller", () => {
+    section.ruleOnDispute(sessionId, "incoming");
+    expect([sessionId, incomingId].map(listKinds)).toEqual([["ruling"], ["ruling"]]);
+  });
+
+  it("gives a changed ruling a new id", () => {
+    section.ruleOnDispute(sessionId, "loss");
+    const [firstEvent] = listEvents(sessionId);
+    section.ruleOnDispute(sessionId, "incoming");
+    expect(listEvents(sessionId)[0].id).not.toBe(firstEvent.id);
+  });
+
+  it("reports the answer to a query of the ended session", () => {
+    section.execute(domain.answerDeliveryQuery("query", { answer: "declined" }));
+    expect(listKinds(sessionId)).toContain("answer");
+  });
+
+  it("reports a change of the result by an administrator", () => {
+    section.recordPayment(sessionId, 500, { by: ADMIN });
+    expect(listKinds(sessionId)).toContain("result_change");
+  });
+
+  it("omits a change of the result by the seller", () => {
+    section.recordPayment(sessionId, 500);
+    expect(listKinds(sessionId)).not.toContain("result_change");
   });
 });

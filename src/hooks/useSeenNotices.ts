@@ -1,15 +1,9 @@
-import type { Dispute } from "@fournil/domain";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useMemo, useSyncExternalStore } from "react";
 
 import { markNoticesSeen, useSeenNoticeStore } from "@/stores/seenNoticeStore";
 
 import { useAccount } from "./api/useAccount";
-
-/** A new or changed ruling gives a new key, so the dispute is announced again. */
-export function getDisputeNoticeKey({ id, ruling }: Dispute): string {
-  return `${id}:${ruling ?? "unruled"}`;
-}
 
 function useHasHydrated(): boolean {
   const { onFinishHydration, hasHydrated } = useSeenNoticeStore.persist;

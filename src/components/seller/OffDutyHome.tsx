@@ -10,8 +10,8 @@ import { useRecentSessions } from "@/hooks/api/useOwnSession";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecentTimeFormat } from "@/hooks/useRecentTimeFormat";
 
-import { DisputeNotices } from "./DisputeNotices";
 import { NextStep, type OffDutyState } from "./NextStep";
+import { SessionNotices } from "./SessionNotices";
 import { SessionRow } from "./SessionRow";
 import { StockEventNotices } from "./StockEventNotices";
 
@@ -109,7 +109,7 @@ export function OffDutyHome({ timeline, duty }: OffDutyHomeProps): ReactElement 
           {duty.kind === "outgoing_handover" && (
             <StockEventNotices timeline={timeline} span={duty.span} />
           )}
-          <DisputeNotices />
+          <SessionNotices />
           {canStartSession && <WaitingSummary timeline={timeline} lines={lines} />}
         </>
       }

@@ -9,10 +9,10 @@ import { CountNotices } from "@/components/count/CountNotices";
 import { Button, ListRow, RowGroup } from "@/components/ui";
 import { startOutgoingCount, startQuickCount } from "@/services/count/countNavigation";
 
-import { DisputeNotices } from "./DisputeNotices";
 import { DutySummary } from "./DutySummary";
 import type { OpenSessionProps } from "./OpenSessionGate";
 import { PriceChangeNotice } from "./PriceChangeNotice";
+import { SessionNotices } from "./SessionNotices";
 import { StockEventNotices } from "./StockEventNotices";
 import { StockList } from "./StockList";
 
@@ -41,13 +41,18 @@ export function OnDutyHome({ timeline, span, pendingIds }: OpenSessionProps): Re
       <CountNotices />
       <PriceChangeNotice timeline={timeline} lines={span.lines} />
       <StockEventNotices timeline={timeline} span={span} />
-      <DisputeNotices />
+      <SessionNotices />
     </>
   );
 
   const footer = (
     <RowGroup>
       <ListRow title={t("deliveries.title")} onPress={() => router.push("/seller/deliveries")} />
+      <ListRow
+        title={t("home.closing")}
+        subtitle={t("home.closingHint")}
+        onPress={() => startOutgoingCount("closing")}
+      />
     </RowGroup>
   );
 

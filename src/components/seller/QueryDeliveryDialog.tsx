@@ -1,26 +1,14 @@
-import type { Section } from "@fournil/domain";
-import { CONTRACTS } from "@fournil/domain/schemas";
-import { useState, type ReactElement } from "react";
+import type { Section, WriteContent } from "@fournil/domain";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import {
-  Dialog,
-  DialogActions,
-  FormNumberField,
-  FormTextField,
-  Notice,
-  showToast,
-} from "@/components/ui";
-import { createId, useQueueWrite } from "@/hooks/api";
-import { useErrorMessage } from "@/hooks/useErrorMessage";
-import { useFormat } from "@/hooks/useFormat";
-import { useZodForm } from "@/hooks/useZodForm";
+import { showToast } from "@/components/ui";
+import { useQueueWrite } from "@/hooks/api";
 
-export interface Delivery {
+import { DeliveryQueryForm, type QueriedDelivery } from "./DeliveryQueryForm";
+
+export interface Delivery extends QueriedDelivery {
   lineId: string;
-  productName: string;
-  bookedQty: number;
-  occurredAt: string;
 }
 
 interface QueryDeliveryDialogProps {
@@ -29,60 +17,20 @@ interface QueryDeliveryDialogProps {
   onClose: () => void;
 }
 
+/** Queries a delivery of the open session through the outbox. */
 export function QueryDeliveryDialog({
-  delivery: { lineId, productName, bookedQty, occurredAt },
+  delivery,
   section,
   onClose,
 }: QueryDeliveryDialogProps): ReactElement {
   const { t } = useTranslation("seller");
-  const { formatQuantity, formatTime } = useFormat();
-  const getErrorMessage = useErrorMessage();
   const queueWrite = useQueueWrite();
-  const [id] = useState(createId);
 
-  const schema = CONTRACTS.queryDelivery.body
-    .pick({ qty: true, note: true })
-    .refine(({ qty }) => qty !== bookedQty, { path: ["qty"], error: t("query.sameQuantity") });
-  const { control, handleSubmit, setError, setFocus, formState } = useZodForm(schema);
-  const { errors, isSubmitting } = formState;
+  async function sendQuery(body: WriteContent<"queryDelivery">): Promise<void> {
+    const write = { route: "queryDelivery", params: { id: delivery.lineId }, body } as const;
+    const result = await queueWrite({ write, section, awaitVerdict: true });
+    showToast(t(`query.saved.${result}`));
+  }
 
-  const submitForm = handleSubmit(async (values) => {
-    try {
-      const result = await queueWrite({
-        write: { route: "queryDelivery", params: { id: lineId }, body: { ...values, id } },
-        section,
-        awaitVerdict: true,
-      });
-      onClose();
-      showToast(t(`query.saved.${result}`));
-    } catch (error) {
-      setError("root", { message: getErrorMessage(error) });
-    }
-  });
-
-  return (
-    <Dialog
-      visible
-      title={t("query.title")}
-      description={t("query.description", {
-        quantity: formatQuantity(bookedQty),
-        name: productName,
-        time: formatTime(occurredAt),
-      })}
-      onShow={() => setFocus("qty")}
-      onClose={onClose}
-      footer={
-        <DialogActions
-          confirmLabel={t("query.send")}
-          busy={isSubmitting}
-          onConfirm={submitForm}
-          onCancel={onClose}
-        />
-      }
-    >
-      <FormNumberField control={control} name="qty" label={t("query.quantity")} />
-      <FormTextField control={control} name="note" label={t("query.note")} />
-      {errors.root && <Notice tone="danger">{errors.root.message}</Notice>}
-    </Dialog>
-  );
+  return <DeliveryQueryForm delivery={delivery} onSubmit={sendQuery} onClose={onClose} />;
 }

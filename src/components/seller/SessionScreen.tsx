@@ -1,4 +1,4 @@
-import { formatShortSeal, isSessionWritable } from "@fournil/domain";
+import { formatShortSeal, isSessionWritable, listSessionEvents } from "@fournil/domain";
 import { router } from "expo-router";
 import Lock from "lucide-react-native/icons/lock";
 import Plus from "lucide-react-native/icons/plus";
@@ -16,19 +16,28 @@ import { Button, Notice, Screen, SectionHeading } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { useOwnSession } from "@/hooks/api/useOwnSession";
 import { useFormat } from "@/hooks/useFormat";
-import { getDisputeNoticeKey, useMarkNoticesSeen } from "@/hooks/useSeenNotices";
+import { useMarkNoticesSeen } from "@/hooks/useSeenNotices";
 
 import { DeliveryQueryList } from "./DeliveryQueryList";
 import { DisputeList } from "./DisputeList";
 import { openTakingsForm } from "./sellerNavigation";
 
-export function SessionScreen({ sessionId }: { sessionId: string }): ReactElement {
+interface SessionScreenProps {
+  sessionId: string;
+  /** Puts the disputes and delivery queries above the result, for a notice that announces one. */
+  showDecisionsFirst: boolean;
+}
+
+export function SessionScreen({ sessionId, showDecisionsFirst }: SessionScreenProps): ReactElement {
   const { t } = useTranslation(["seller", "takings"]);
   const { formatDay, formatDayAndTime } = useFormat();
   const { getStaffName } = useShop();
   const formatPeriod = useSessionPeriod();
   const { session, pendingIds, query } = useOwnSession(sessionId);
-  const noticeKeys = useMemo(() => session?.disputes.map(getDisputeNoticeKey) ?? [], [session]);
+  const noticeKeys = useMemo(
+    () => (session ? listSessionEvents(session).map(({ id }) => id) : []),
+    [session],
+  );
   useMarkNoticesSeen(noticeKeys);
 
   if (!session) {
@@ -42,6 +51,12 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
   const { state, closedAt, closedBy, resultChanges } = session;
   const seal = "seal" in session ? session.seal : null;
   const openExplanation = (): void => router.push(`/seller/explanation/${sessionId}`);
+  const decisions = (
+    <>
+      <DisputeList session={session} />
+      <DeliveryQueryList session={session} pendingIds={pendingIds} />
+    </>
+  );
 
   return (
     <Screen
@@ -51,6 +66,7 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
       right={<SessionStateBadge session={session} />}
       testID="seller-session"
     >
+      {showDecisionsFirst && decisions}
       <SessionResult session={session} />
       {resultChanges.length > 0 && (
         <Notice tone="warning" onPress={openExplanation}>
@@ -58,8 +74,8 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
         </Notice>
       )}
       <ExplanationLink onPress={openExplanation} />
-      <DisputeList session={session} />
-      <DeliveryQueryList session={session} pendingIds={pendingIds} />
+      {session.cutOffAt !== null && <SlipButton session={session} />}
+      {!showDecisionsFirst && decisions}
       <SectionHeading title={t("takings:title")} />
       <PaymentList
         payments={session.payments}
@@ -75,7 +91,6 @@ export function SessionScreen({ sessionId }: { sessionId: string }): ReactElemen
           onPress={() => openTakingsForm({ sessionId })}
         />
       )}
-      {session.cutOffAt !== null && <SlipButton session={session} />}
       {closedAt !== null && seal !== null && (
         <Notice tone="neutral" icon={Lock}>
           {t("session.closed", {

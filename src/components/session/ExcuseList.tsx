@@ -1,4 +1,4 @@
-import type { SessionView } from "@fournil/domain";
+import type { Excuse, SessionView } from "@fournil/domain";
 import type { ReactElement } from "react";
 
 import { ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
@@ -6,7 +6,11 @@ import { ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
 import { describeAuthorship } from "./describeLine";
 import { useSessionWording } from "./useSessionWording";
 
-export function ExcuseList({ excuses }: Pick<SessionView, "excuses">): ReactElement | null {
+interface ExcuseListProps extends Pick<SessionView, "excuses"> {
+  onEdit?: (excuse: Excuse) => void;
+}
+
+export function ExcuseList({ excuses, onEdit }: ExcuseListProps): ReactElement | null {
   const wording = useSessionWording();
   const { t } = wording;
   // An entry of 0 only withdraws the excuse that it replaces.
@@ -23,6 +27,7 @@ export function ExcuseList({ excuses }: Pick<SessionView, "excuses">): ReactElem
             title={t(`common:excuseReasons.${excuse.reason}`)}
             subtitle={excuse.isVoided ? t("excuseVoided") : describeAuthorship(wording, excuse)}
             strikethrough={excuse.isVoided}
+            onPress={onEdit && !excuse.isVoided ? () => onEdit(excuse) : undefined}
             right={
               <Text weight="semibold" tabular strikethrough={excuse.isVoided}>
                 {wording.formatMoney(excuse.amount)}

@@ -4,6 +4,8 @@ export const seller = {
     onDutySince: "on duty since {{time}}",
     quickCount: "Quick count",
     handOver: "Hand over",
+    closing: "End the day",
+    closingHint: "Count what is left when nobody takes over",
     lastSession: "My last session",
   },
   vacant: {
@@ -92,10 +94,15 @@ export const seller = {
     priceChange_other: "{{count}} prices have changed.",
     priceChangeRequest_one: "Count it now, so that each sale gets the right price.",
     priceChangeRequest_other: "Count those products now, so that each sale gets the right price.",
-    corrections_one: "{{name}} corrected {{count}} line of your count.",
-    corrections_other: "{{name}} corrected {{count}} lines of your count.",
-    rulings_one: "{{count}} dispute was ruled on.",
-    rulings_other: "{{count}} disputes were ruled on.",
+    sessionEvents: {
+      correction_one: "{{name}} corrected {{count}} line of your count.",
+      correction_other: "{{name}} corrected {{count}} lines of your count.",
+      ruling_one: "{{count}} dispute was ruled on.",
+      ruling_other: "{{count}} disputes were ruled on.",
+      answer_one: "{{count}} delivery query was answered.",
+      answer_other: "{{count}} delivery queries were answered.",
+      result_change: "Your result changed after you signed.",
+    },
     session: "Session of {{day}}",
   },
   story: {

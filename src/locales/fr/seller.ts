@@ -7,6 +7,8 @@ export const seller: Translation<typeof english> = {
     onDutySince: "depuis {{time}}",
     quickCount: "Comptage rapide",
     handOver: "Passation",
+    closing: "Terminer la journée",
+    closingHint: "Comptez le restant quand personne ne prend la suite",
     lastSession: "Mon dernier service",
   },
   vacant: {
@@ -98,10 +100,15 @@ export const seller: Translation<typeof english> = {
     priceChangeRequest_one: "Comptez ce produit maintenant, pour que chaque vente ait le bon prix.",
     priceChangeRequest_other:
       "Comptez ces produits maintenant, pour que chaque vente ait le bon prix.",
-    corrections_one: "{{name}} a corrigé {{count}} ligne de votre inventaire.",
-    corrections_other: "{{name}} a corrigé {{count}} lignes de votre inventaire.",
-    rulings_one: "{{count}} contestation a été tranchée.",
-    rulings_other: "{{count}} contestations ont été tranchées.",
+    sessionEvents: {
+      correction_one: "{{name}} a corrigé {{count}} ligne de votre inventaire.",
+      correction_other: "{{name}} a corrigé {{count}} lignes de votre inventaire.",
+      ruling_one: "{{count}} contestation a été tranchée.",
+      ruling_other: "{{count}} contestations ont été tranchées.",
+      answer_one: "{{count}} signalement a reçu sa réponse.",
+      answer_other: "{{count}} signalements ont reçu leur réponse.",
+      result_change: "Votre résultat a changé après la signature.",
+    },
     session: "Service du {{day}}",
   },
   story: {

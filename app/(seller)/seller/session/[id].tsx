@@ -4,6 +4,6 @@ import type { ReactElement } from "react";
 import { SessionScreen } from "@/components/seller/SessionScreen";
 
 export default function SessionRoute(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  return <SessionScreen sessionId={id} />;
+  const { id, focus } = useLocalSearchParams<{ id: string; focus?: string }>();
+  return <SessionScreen sessionId={id} showDecisionsFirst={focus === "decisions"} />;
 }
