@@ -13,6 +13,7 @@ import {
 } from "@/components/ui";
 import { createId, useQueueWrite } from "@/hooks/api";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useFormat } from "@/hooks/useFormat";
 import { useZodForm } from "@/hooks/useZodForm";
 
 import { useProductLabels } from "./useProductLabels";
@@ -28,7 +29,8 @@ interface ReversalDialogProps {
 /** Reverses a movement line with a note, and books the right quantity if there is one. */
 export function ReversalDialog({ line, section, onClose }: ReversalDialogProps): ReactElement {
   const { t } = useTranslation("clerk");
-  const { describeLines, formatPrice } = useProductLabels();
+  const { describeProducts } = useProductLabels();
+  const { formatQuantity } = useFormat();
   const getErrorMessage = useErrorMessage();
   const queueWrite = useQueueWrite();
   const [id] = useState(createId);
@@ -63,7 +65,7 @@ export function ReversalDialog({ line, section, onClose }: ReversalDialogProps):
   return (
     <ConfirmDialog
       visible
-      title={`${describeLines([line])} · ${formatPrice(line.productId)}`}
+      title={`${formatQuantity(line.qty)} ${describeProducts([line.productId])}`}
       description={t("reversal.description")}
       confirmLabel={t(`reversal.${mode}.confirm`)}
       dirty={formState.isDirty}

@@ -13,13 +13,13 @@ export interface ProductLabels {
   formatPrice: (productId: string) => string;
   /** "Baguette (150 FCFA), Ficelle (100 FCFA)", truncated to MAX_LISTED_PRODUCTS. */
   describeProducts: (productIds: string[]) => string;
-  /** "200 Baguette, 5 more" */
+  /** "200 Baguette, 5 more". A name that several products share is followed by its price. */
   describeLines: (lines: QuantityLine[], maxLineCount?: number) => string;
 }
 
 export function useProductLabels(): ProductLabels {
   const { t } = useTranslation("clerk");
-  const { productsById } = useProducts();
+  const { products, productsById } = useProducts();
   const { formatMoney, formatQuantity } = useFormat();
 
   return useMemo(() => {
@@ -28,6 +28,18 @@ export function useProductLabels(): ProductLabels {
     function formatPrice(productId: string): string {
       const product = productsById.get(productId);
       return product ? formatMoney(product.unitPrice) : "";
+    }
+
+    function describeProduct(productId: string): string {
+      return `${getProductName(productId)} (${formatPrice(productId)})`;
+    }
+
+    function describeLine({ productId, qty }: QuantityLine): string {
+      const name = getProductName(productId);
+      const isShared = products.some(
+        (other) => other.id !== productId && other.name.toLowerCase() === name.toLowerCase(),
+      );
+      return `${formatQuantity(qty)} ${isShared ? describeProduct(productId) : name}`;
     }
 
     function joinLabels(labels: string[], totalCount: number): string {
@@ -41,18 +53,11 @@ export function useProductLabels(): ProductLabels {
       formatPrice,
       describeProducts: (productIds) =>
         joinLabels(
-          productIds
-            .slice(0, MAX_LISTED_PRODUCTS)
-            .map((productId) => `${getProductName(productId)} (${formatPrice(productId)})`),
+          productIds.slice(0, MAX_LISTED_PRODUCTS).map(describeProduct),
           productIds.length,
         ),
       describeLines: (lines, maxLineCount = 1) =>
-        joinLabels(
-          lines
-            .slice(0, maxLineCount)
-            .map(({ productId, qty }) => `${formatQuantity(qty)} ${getProductName(productId)}`),
-          lines.length,
-        ),
+        joinLabels(lines.slice(0, maxLineCount).map(describeLine), lines.length),
     };
-  }, [formatMoney, formatQuantity, productsById, t]);
+  }, [formatMoney, formatQuantity, products, productsById, t]);
 }

@@ -1,12 +1,18 @@
 import type { SessionDetail } from "@fournil/domain";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { StatTile, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 
-export function SessionFigures({ session }: { session: SessionDetail }): ReactElement {
+interface SessionFiguresProps {
+  session: SessionDetail;
+  /** Rendered beside the caption. */
+  badge: ReactNode;
+}
+
+export function SessionFigures({ session, badge }: SessionFiguresProps): ReactElement {
   const { t } = useTranslation(["review", "common"]);
   const { formatAmount, formatPercent, currencyLabel } = useFormat();
   const { expected, collected, shortfall, surplus, shortfallRate, excused, remainingShortfall } =
@@ -63,9 +69,12 @@ export function SessionFigures({ session }: { session: SessionDetail }): ReactEl
           />
         </View>
       )}
-      <Text variant="caption" tone="muted">
-        {captions.filter(Boolean).join(" · ")}
-      </Text>
+      <View className="flex-row items-center gap-2">
+        <Text variant="caption" tone="muted" className="flex-1">
+          {captions.filter(Boolean).join(" · ")}
+        </Text>
+        {badge}
+      </View>
     </View>
   );
 }

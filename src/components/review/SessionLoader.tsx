@@ -9,6 +9,7 @@ import { useSession } from "@/hooks/api/useSessions";
 interface SessionLoaderProps {
   sessionId: string;
   back?: boolean;
+  onBack?: () => void;
   children: (session: SessionDetail) => ReactElement;
 }
 
@@ -16,13 +17,14 @@ interface SessionLoaderProps {
 export function SessionLoader({
   sessionId,
   back = true,
+  onBack,
   children,
 }: SessionLoaderProps): ReactElement {
   const { t } = useTranslation("review");
   const query = useSession(sessionId);
   if (query.data) return children(query.data);
   return (
-    <Screen title={t("session")} back={back}>
+    <Screen title={t("session")} back={back} onBack={onBack}>
       <QueryFallback query={query} />
     </Screen>
   );

@@ -77,7 +77,7 @@ export const review = {
     cancelled_handover: {
       title: "Cancelled handover.",
       description:
-        "A signed count was cancelled and the session went on. It is listed under Counts.",
+        "A signed count was cancelled and the session went on. It is listed under History.",
     },
     witnessed_count: {
       title: "Signed by a witness.",
@@ -218,7 +218,6 @@ export const review = {
     noQuickCount: "No quick count since the price changed",
     signedIncoming: "Signed {{qty}} coming in",
     signedOutgoing: "Signed {{qty}} going out",
-    recorded: "Counts as entered",
     witnessedBy: "signed by {{name}} as witness",
     cancelled: "cancelled",
   },
@@ -261,6 +260,10 @@ export const review = {
       title: "Forgotten return",
       effect: "These no longer count as sold by {{name}}, so the expected amount falls.",
     },
+  },
+  history: {
+    counts: "Counts as entered",
+    log: "What was done",
   },
   takings: {
     add: "Add takings",

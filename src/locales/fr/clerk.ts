@@ -7,7 +7,7 @@ export const clerk: Translation<typeof english> = {
   quote: "« {{note}} »",
   noMatch: "Aucun produit ne correspond",
   truncatedList_one: "{{list}}, {{count}} autre",
-  truncatedList_other: "{{list}}, {{count}} autres",
+  truncatedList_other: "{{list}}, {{count}} autres",
   productCount_one: "{{count}} produit",
   productCount_other: "{{count}} produits",
   itemCount_one: "{{qty}} article",

@@ -80,7 +80,7 @@ export const review: Translation<typeof english> = {
     cancelled_handover: {
       title: "Passation annulée.",
       description:
-        "Un inventaire signé a été annulé et le service a continué. Il figure sous Inventaires.",
+        "Un inventaire signé a été annulé et le service a continué. Il figure dans le Journal.",
     },
     witnessed_count: {
       title: "Signé par un témoin.",
@@ -221,12 +221,11 @@ export const review: Translation<typeof english> = {
     },
     empty: "Aucun produit dans ce service",
     emptyShelf: "Le rayon était vide",
-    hint: "Touchez une ligne pour corriger un comptage ou un prix mal saisi.",
+    hint: "Touchez une ligne pour la corriger.",
     countError: "Erreur de comptage",
     noQuickCount: "Pas de comptage rapide depuis le changement de prix",
     signedIncoming: "{{qty}} signé à l’entrée",
     signedOutgoing: "{{qty}} signé à la sortie",
-    recorded: "Inventaires tels que saisis",
     witnessedBy: "signé par {{name}}, témoin",
     cancelled: "annulé",
   },
@@ -270,6 +269,10 @@ export const review: Translation<typeof english> = {
       effect:
         "Ces produits ne compteront plus comme vendus par {{name}} : le montant attendu baisse.",
     },
+  },
+  history: {
+    counts: "Inventaires tels que saisis",
+    log: "Ce qui a été fait",
   },
   takings: {
     add: "Ajouter un versement",

@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Button, Notice, Screen } from "@/components/ui";
 import { createId, useQueueWrite } from "@/hooks/api";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 
 import type { RecordedType } from "../movementTypes";
 import { ReturnReasonField } from "../ReturnReasonField";
@@ -35,6 +36,12 @@ export function MovementConfirmation({
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
   const { section, sellerId } = computeStock(timeline);
 
+  // The draft is cleared only once the save has finished, so it must not be edited meanwhile.
+  function returnToSheet(): void {
+    if (!isSaving) onBack();
+  }
+  useHardwareBack(returnToSheet);
+
   async function saveMovement(): Promise<void> {
     setIsSaving(true);
     setErrorMessage(null);
@@ -64,7 +71,7 @@ export function MovementConfirmation({
     <Screen
       title={t(`${type}.check`)}
       subtitle={t(`common:sections.${section}`)}
-      onBack={onBack}
+      onBack={returnToSheet}
       footer={footer}
       scroll={false}
       testID="movement-confirmation"

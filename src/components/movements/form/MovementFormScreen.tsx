@@ -9,7 +9,6 @@ import { useAccount, useSectionTimeline } from "@/hooks/api";
 import { useSheetDraft } from "@/hooks/count/useSheetDraft";
 
 import type { RecordedType } from "../movementTypes";
-import { useDutyDescription } from "../useDutyDescription";
 import { MovementConfirmation } from "./MovementConfirmation";
 import { MovementResult } from "./MovementResult";
 import { ReceiptSheet } from "./ReceiptSheet";
@@ -24,7 +23,6 @@ function MovementSteps({ type, section }: { type: RecordedType; section: Section
   const { t } = useTranslation(["clerk", "common"]);
   const draft = useSheetDraft(useAccount().id, type, section);
   const { timeline, query } = useSectionTimeline(section);
-  const dutyDescription = useDutyDescription(timeline);
   const [lines, setLines] = useState<QuantityLine[] | null>(null);
   const [saved, setSaved] = useState<{ movementId: string; lines: QuantityLine[] } | null>(null);
 
@@ -58,7 +56,7 @@ function MovementSteps({ type, section }: { type: RecordedType; section: Section
       draft={draft}
       section={section}
       title={t(`${type}.new`)}
-      subtitle={`${t(`common:sections.${section}`)} · ${dutyDescription}`}
+      subtitle={t(`common:sections.${section}`)}
       onBack={() => selectSection(undefined)}
       onFinish={setLines}
     />

@@ -86,9 +86,10 @@ export function SessionsScreen(): ReactElement {
       />
     </Screen>
   );
+  const closeDetail = isWide ? undefined : (): void => setSelectedId(null);
   const detail = selectedId ? (
-    <SessionLoader key={selectedId} sessionId={selectedId} back={false}>
-      {(session) => <SessionReview session={session} />}
+    <SessionLoader key={selectedId} sessionId={selectedId} back={false} onBack={closeDetail}>
+      {(session) => <SessionReview session={session} onBack={closeDetail} />}
     </SessionLoader>
   ) : (
     <EmptyState
@@ -98,5 +99,5 @@ export function SessionsScreen(): ReactElement {
     />
   );
 
-  return <SplitView list={list} detail={detail} />;
+  return <SplitView list={list} detail={detail} keepDetail={selectedId !== null} />;
 }

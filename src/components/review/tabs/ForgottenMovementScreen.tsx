@@ -10,6 +10,7 @@ import { Button, DiscardGuard, navigateBack, Notice, Screen, TextField } from "@
 import { createId, useAccount, useApiMutation, useShop } from "@/hooks/api";
 import { useSheetDraft } from "@/hooks/count/useSheetDraft";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 
 import { createSuccessHandler } from "../createSuccessHandler";
 import { useSessionLabels } from "../useSessionLabels";
@@ -65,6 +66,8 @@ export function ForgottenMovementScreen({
       createSuccessHandler(t(`clerk:${type}.saved`), leaveScreen),
     );
   }
+
+  useHardwareBack(lines.length > 0 ? returnToSheet : null);
 
   const fields = (
     <>

@@ -30,7 +30,7 @@ const COLUMN_CLASSES: Record<Column, string> = {
 export function LineColumnHeadings({ isCounted }: { isCounted: boolean }): ReactElement {
   const { t } = useTranslation("review");
   return (
-    <View className={joinClasses(ROW_CLASSES, "-mb-1.5 mx-px")} aria-hidden>
+    <View className={joinClasses(ROW_CLASSES, "bg-panel py-1")} aria-hidden>
       <View className={NAME_CLASSES} />
       <View className={FIGURES_CLASSES}>
         {COLUMNS.map((column) => (

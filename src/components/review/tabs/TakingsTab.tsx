@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { SlipButton } from "@/components/session/SlipButton";
 import { PaymentList } from "@/components/takings/PaymentList";
 import { Button } from "@/components/ui";
 
@@ -31,6 +32,7 @@ export function TakingsTab({ session }: { session: SessionDetail }): ReactElemen
         />
       )}
       <ExcuseList session={session} />
+      <SlipButton session={session} />
     </View>
   );
 }
