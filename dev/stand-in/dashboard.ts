@@ -46,6 +46,7 @@ export function buildDashboard(context: CallContext, query: RangeQuery): Dashboa
     returnedByReason,
     sellers: [...groupBy(sessions, (session) => session.sellerId)].map(([sellerId, group]) => ({
       sellerId,
+      hasEndedSession: group.some(({ state }) => state !== "open"),
       ...aggregateSessions(group),
     })),
     days: GRAPH_DAY_OFFSETS.map((offset) => {

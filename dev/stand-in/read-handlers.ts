@@ -9,10 +9,12 @@ import {
   getMonthDays,
   getShopTime,
   getSpan,
+  normalizeReference,
   selectDeviceLedger,
 } from "@fournil/domain";
 
 import { buildDashboard } from "./dashboard";
+import { buildPendingDecisions } from "./pending-decisions";
 import type { RouteHandlers } from "./route-handlers";
 import { listSessionSummaries } from "./session-summaries";
 
@@ -49,5 +51,9 @@ export const readHandlers: RouteHandlers = {
     assertSessionAccess(getActor(), view);
     return { ...view, refusedEntries: [], unsyncedUserIds: [], seal: null };
   },
+  checkReference: ({ query }, { shop }) => ({
+    isRepeatedReference: shop.hasReference(normalizeReference(query.reference), query.replaces),
+  }),
+  getPendingDecisions: (_request, context) => buildPendingDecisions(context),
   getDashboard: ({ query }, context) => buildDashboard(context, query),
 };

@@ -7,9 +7,11 @@ import {
   DEFAULT_CURRENCY,
   DEFAULT_TIME_ZONE,
   getActiveLockEnd,
+  getReferenceKey,
   getSpan,
   LIMITS,
   listRecordIds,
+  markVoided,
   requireFound,
   SECTIONS,
   type Account,
@@ -109,6 +111,14 @@ export class StandInShop {
 
   getSession(id: string): SessionRecord {
     return getSpan(this.timelines[this.getSectionOf(id)], id).session;
+  }
+
+  hasReference(referenceKey: string | null, replacedId?: string | null): boolean {
+    if (referenceKey === null) return false;
+    return this.listTimelines()
+      .flatMap(({ ledger }) => markVoided(ledger.payments))
+      .filter(({ id, isVoided }) => !isVoided && id !== replacedId)
+      .some((payment) => getReferenceKey(payment) === referenceKey);
   }
 
   verifyPin(username: string, pin: string): Account {

@@ -57,8 +57,13 @@ export const writeHandlers: RouteHandlers = {
   },
   recordPayment(request, context) {
     domain.assertSessionAccess(context.getActor(), context.shop.getSession(request.params.id));
-    const command = domain.recordPayment(request.params.id, request.body);
-    return { ...runOnTarget(context, request, command), isRepeatedReference: false };
+    const { params, body } = request;
+    const isRepeatedReference = context.shop.hasReference(
+      domain.getReferenceKey(body),
+      body.replaces,
+    );
+    const command = domain.recordPayment(params.id, { ...body, isRepeatedReference });
+    return { ...runOnTarget(context, request, command), isRepeatedReference };
   },
   endSession(request, context) {
     verifySignature(context, request.params.id, request.body);
