@@ -2,11 +2,13 @@ import type { RouteResponse } from "@fournil/domain";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
+import { shallow } from "zustand/shallow";
 
 import { createId } from "@/utils/createId";
 import { STORAGE_FORMAT_VERSION } from "@/utils/storageKey";
 
 const MAX_RECENT_USERNAMES = 4;
+const CLOCK_JITTER_MS = 100;
 
 /** "connecting" lasts until `/status` has confirmed which server is at the address. */
 export type LinkState = "connecting" | "online" | "offline";
@@ -53,7 +55,16 @@ export function setLinkState(linkState: LinkState): void {
   if (useServerStore.getState().linkState !== linkState) useServerStore.setState({ linkState });
 }
 
+function isUpToDate({ server, linkState }: ServerState, latest: ServerInfo): boolean {
+  if (!server || linkState !== "online") return false;
+  const { clockOffsetMs } = server;
+  const isClockStable = Math.abs(latest.clockOffsetMs - clockOffsetMs) < CLOCK_JITTER_MS;
+  return isClockStable && shallow(server, { ...latest, clockOffsetMs });
+}
+
+/** Every update is written to storage, so a status poll that brings nothing new is skipped. */
 export function setConnectedServer(server: ServerInfo): void {
+  if (isUpToDate(useServerStore.getState(), server)) return;
   useServerStore.setState((state) => ({
     server,
     linkState: "online",

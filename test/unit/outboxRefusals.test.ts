@@ -61,9 +61,11 @@ describe("a refused opening", () => {
 
   it("releases the takings to the session that replaces it", async ({ phone, standIn, shop }) => {
     const { openingId } = await sendOpeningAndTakings(phone, standIn);
+    phone.isOnline = false;
     const sessionId = await phone.enqueue(buildOpening());
     await phone.outbox.replaceOpening(openingId, sessionId);
-    await phone.outbox.drain();
+    await phone.signOut();
+    await reconnectPhone(phone);
     expect(shop.timelines.bakery.spans).toMatchObject([
       { session: { id: sessionId }, totals: { collected: 9_000 } },
     ]);

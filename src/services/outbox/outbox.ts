@@ -150,7 +150,7 @@ export class Outbox {
         this.isDrainRequested = false;
         const signedOutTokens = this.tokens.listSignedOutTokens();
         if (!(await this.sendPendingEntries())) return;
-        await this.revokeTokens(signedOutTokens);
+        if (!this.isDrainRequested) await this.revokeTokens(signedOutTokens);
       }
     } finally {
       this.activeDrain = null;
@@ -212,6 +212,8 @@ export class Outbox {
         resolveLineId(dependent, write, response as MovementsResponse),
       );
     }
+    // An opening that replaces a refused one is queued after the entries that wait for it.
+    if (write.route === "openSession") this.isDrainRequested = true;
     await this.updateEntry(id, { status: "accepted" });
   }
 
