@@ -139,6 +139,7 @@ test("ten idle minutes lock the administrator's screens, also across a reload", 
   await expect(usersTab).toBeVisible();
 
   await setElapsedMinutes(20);
+  await page.keyboard.press("Shift");
   await expect(lockHeading).toBeVisible();
   await page.reload();
   await submitPin(page, "0000", "Unlock");

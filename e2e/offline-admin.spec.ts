@@ -1,0 +1,17 @@
+import { expect, test } from "./support/fixtures";
+import { stopServer } from "./support/outage";
+
+test("a screen first opened with the server off says so, then fills by itself", async ({
+  server,
+  staff,
+  openPhone,
+}) => {
+  const page = await openPhone(staff.owner);
+  await stopServer(server, page);
+  await page.getByRole("tab", { name: "Users" }).click();
+  await expect(page.getByRole("heading", { name: "Users" })).toBeVisible();
+  await expect(page.getByText("This needs the shop server").last()).toBeVisible();
+
+  await server.start();
+  await expect(page.getByRole("button", { name: /Mireille/ })).toBeVisible();
+});
