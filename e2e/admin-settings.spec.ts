@@ -1,11 +1,13 @@
 import { LOGINS } from "../dev/demo/logins";
 import { expectAccessible } from "./support/accessibility";
-import { openMoreLink, pressButton } from "./support/admin";
+import { openAdminTab, openMoreLink, pressButton } from "./support/admin";
 import { expect, test } from "./support/fixtures";
 
 test("the owner changes the settings", async ({ shop, openPhone }) => {
   await shop.setUpShop(LOGINS.owner, { businessName: "Fournil" });
   const page = await openPhone(LOGINS.owner);
+  await openAdminTab(page, "More");
+  await expectAccessible(page);
   await openMoreLink(page, "Settings");
 
   await page.getByLabel("Business name").fill("Au Bon Pain");

@@ -19,7 +19,7 @@ export const settings = {
     },
     links: {
       stock: {
-        title: "Stock",
+        title: "Shelves",
         hint: "Who is on duty, and what they hold",
       },
       movements: {

@@ -3,7 +3,7 @@ import type { Translation } from "../translation";
 
 export const audit: Translation<typeof english> = {
   title: "Journal d’audit",
-  subtitle: "Qui a fait quoi, du plus récent au plus ancien",
+  subtitle: "Qui a fait quoi, et quand",
   filter: {
     person: "Personne",
     allPeople: "Tous",

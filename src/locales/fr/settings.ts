@@ -22,7 +22,7 @@ export const settings: Translation<typeof english> = {
     },
     links: {
       stock: {
-        title: "Stock",
+        title: "Rayons",
         hint: "Qui est en service, avec quel stock",
       },
       movements: {
