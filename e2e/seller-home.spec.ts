@@ -1,4 +1,5 @@
 import { expectAccessible } from "./support/accessibility";
+import { enterQuantities } from "./support/count";
 import { expect, test } from "./support/fixtures";
 import { getStockQuantity, getStockRow, getVisible, pressBack } from "./support/seller";
 
@@ -43,7 +44,9 @@ test("home shows the next step as the section changes hands", async ({
   await test.step("on duty, after a count of one product", async () => {
     await expect(page.getByTestId("home-expected")).toHaveText("1,200");
     await expect(page.getByText(/as counted at \d\d:\d\d/)).toBeVisible();
-    await expect(page.getByText("Expected leaves out 1 product")).toBeVisible();
+    await expect(
+      page.getByText("1,200 FCFA still to hand in. Expected leaves out 1 product"),
+    ).toBeVisible();
   });
 
   await shop.signHandover(session, { Baguette: 10, Ficelle: 7 });
@@ -122,7 +125,11 @@ test("a delivery is announced until seen, and can be queried", async ({
   );
 });
 
-test("a product's story has a running balance", async ({ shop, staff, openPhone }) => {
+test("a product's story has a running balance, which a quick count extends", async ({
+  shop,
+  staff,
+  openPhone,
+}) => {
   const session = await shop.openSession(staff.aicha, { Baguette: 10 });
   await shop.recordReceipt({ Baguette: 50 });
   await shop.recordQuickCount(session, { Baguette: 22 });
@@ -139,4 +146,10 @@ test("a product's story has a running balance", async ({ shop, staff, openPhone 
   await expect(page.getByTestId("story-balance")).toHaveText(["10", "60", "22", "17"]);
   await expect(getVisible(page, "story-sold")).toHaveText("Sold so far385,700 FCFA");
   await expectAccessible(page);
+
+  await page.getByRole("button", { name: "Count this product" }).click();
+  await enterQuantities(page, [7]);
+  await expect(getVisible(page, "story-balance").last()).toHaveText("7");
+  await pressBack(page);
+  await expect(getVisible(page, "home-expected")).toHaveText("7,200");
 });

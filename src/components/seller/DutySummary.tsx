@@ -43,13 +43,15 @@ function SummaryFigure({
 /** The takings so far and the expected amount. Each figure opens what it is made of. */
 export function DutySummary({ timeline, span, pendingIds }: OpenSessionProps): ReactElement {
   const { t } = useTranslation(["seller", "common"]);
-  const { currencyLabel, formatAmount } = useFormat();
+  const { currencyLabel, formatAmount, formatMoney } = useFormat();
   const formatRecentTime = useRecentTimeFormat();
   const { session, totals } = span;
   const { countedAt, uncountedProductCount } = useMemo(() => getCountCoverage(span), [span]);
   const payments = listCurrentPayments(filterBySession(timeline.ledger.payments, session.id));
 
   const notes: string[] = [];
+  if (totals.shortfall > 0)
+    notes.push(t("summary.owed", { amount: formatMoney(totals.shortfall) }));
   if (countedAt === null) notes.push(t("summary.noCountYet"));
   else if (uncountedProductCount > 0) {
     notes.push(t("summary.uncounted", { count: uncountedProductCount }));

@@ -24,7 +24,7 @@ export const ExplainedLineRow = memo(function ExplainedLineRow({
         <Text weight="semibold" className="flex-1">
           {wording.getProductName(line.productId)}
           <Text variant="caption" tone="muted">
-            {` · ${wording.formatMoney(line.unitPrice)}`}
+            {` ·\u00a0${wording.formatMoney(line.unitPrice)}`}
           </Text>
         </Text>
         <Text weight="bold" align="right" tabular>

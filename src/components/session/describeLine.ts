@@ -2,6 +2,11 @@ import type { Correction, CountSide, DisputeView, LineRemark, SessionLine } from
 
 import type { SessionWording } from "./useSessionWording";
 
+/** Joins `terms` so that a line can break between two of them, but not inside one. */
+function joinTerms(terms: string[], separator: string): string {
+  return terms.map((term) => term.replaceAll(" ", "\u00a0")).join(separator);
+}
+
 /** "10 found + 50 received − 5 returned − 15 left = 40 sold × 150" */
 export function describeLineSum(wording: SessionWording, line: SessionLine): string {
   const { t, formatAmount, formatQuantity } = wording;
@@ -14,16 +19,15 @@ export function describeLineSum(wording: SessionWording, line: SessionLine): str
   if (line.assigned > 0) terms.push(`+ ${describeTerm("received", line.assigned)}`);
   if (line.returned > 0) terms.push(`− ${describeTerm("returned", line.returned)}`);
   terms.push(`− ${describeTerm("left", line.stock)}`, `= ${describeTerm("sold", line.sold)}`);
-  const quantitySum = terms.join(" ");
 
   const [firstTier] = line.priceTiers;
   if (firstTier && line.priceTiers.length === 1) {
-    return `${quantitySum} × ${formatAmount(firstTier.unitPrice)}`;
+    return joinTerms([...terms, `× ${formatAmount(firstTier.unitPrice)}`], " ");
   }
   const tiers = line.priceTiers.map(
     ({ qty, unitPrice }) => `${formatQuantity(qty)} × ${formatAmount(unitPrice)}`,
   );
-  return `${quantitySum} (${tiers.join(" + ")})`;
+  return `${joinTerms(terms, " ")} (${joinTerms(tiers, " + ")})`;
 }
 
 /** "Pauline, Thu 7 Jan, 15:20: “Recounted together”" */

@@ -54,8 +54,8 @@ export const seller: Translation<typeof english> = {
     entryCount_other: "{{count}} saisies",
     countedAt: "compté à {{time}}",
     notCounted: "pas de comptage",
-    noCountYet:
-      "L’attendu est à 0, car seul un comptage montre ce qui a été vendu. Faites un comptage rapide.",
+    owed: "Encore {{amount}} à verser.",
+    noCountYet: "L’attendu est à 0, car seul un comptage montre ce qui a été vendu.",
     uncounted_one: "L’attendu n’inclut pas {{count}} produit non recompté.",
     uncounted_other: "L’attendu n’inclut pas {{count}} produits non recomptés.",
     pending_one: "Ces chiffres incluent {{count}} saisie pas encore envoyée.",
