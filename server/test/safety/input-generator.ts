@@ -85,14 +85,14 @@ export class InputGenerator {
 
   #generateValid(schema: JsonSchema, name: string): unknown {
     if (schema.anyOf) return this.#generateValid(this.pickItem(schema.anyOf), name);
+    if (schema.type === "null") return null;
+    if (name in this.#knownValues) return this.pickItem(this.#knownValues[name]);
     if (schema.type === "array") {
       return Array.from({ length: this.pickItem([1, 1, 2]) }, () =>
         this.#generateValue(schema.items, name),
       );
     }
     if (schema.type === "object") return this.#generateObject(schema);
-    if (schema.type === "null") return null;
-    if (name in this.#knownValues) return this.pickItem(this.#knownValues[name]);
     if (schema.enum) return this.pickItem(schema.enum);
     if (schema.type === "boolean") return this.pickItem([true, false]);
     if (schema.type === "integer") return this.#randomInteger(1, 20);

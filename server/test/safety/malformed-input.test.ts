@@ -1,5 +1,5 @@
 import { stringify } from "node:querystring";
-import { CLEARED_PIN_LOCK, ROUTES } from "@fournil/domain";
+import { CLEARED_PIN_LOCK, PRICE_LIST_CONTENT_TYPES, ROUTES } from "@fournil/domain";
 import { CONTRACTS, type Contract } from "@fournil/domain/schemas";
 import { expect } from "vitest";
 import * as z from "zod";
@@ -66,8 +66,10 @@ function listKnownValues(
     sellerId: userIds,
     witnessId: userIds,
     sessionId: recordIds.sessions,
+    fromSessionId: recordIds.sessions,
+    sessions: recordIds.sessions.map((id) => [{ id, confirmedCollected: 500 }]),
     productId: recordIds.products,
-    productIds: recordIds.products,
+    productIds: [recordIds.products],
     replaces: [...recordIds.payments, ...recordIds.excuses],
     previousPrice: [150],
     recordedAt: [`${FIRST_DAY}T05:00:00Z`],
@@ -99,6 +101,10 @@ const TARGETS = Object.entries(ROUTES).map(([name, route]) => {
     params: convertToJsonSchema(params),
     query: convertToJsonSchema(query),
     body: convertToJsonSchema(body),
+    contentTypes:
+      name === "previewProductImport"
+        ? Object.values(PRICE_LIST_CONTENT_TYPES)
+        : ["application/json"],
     roundCount: body ? BODY_ROUND_COUNT : query ? QUERY_ROUND_COUNT : OTHER_ROUND_COUNT,
   };
 });
@@ -145,7 +151,10 @@ test("malformed input never gets a 5xx", OPTIONS, async ({ app, database, shop, 
       const request = generateRequest(generator, target, recordIds, knownValues);
       if (generator.mutationCount > mutationCountBefore) malformedCount++;
 
-      const headers = { authorization: `Bearer ${token}`, "content-type": "application/json" };
+      const headers = {
+        authorization: `Bearer ${token}`,
+        "content-type": generator.pickItem(target.contentTypes),
+      };
       const response = await app.inject({ ...request, headers });
 
       if (response.statusCode < 300) continue;

@@ -4,6 +4,7 @@ import { LOGINS } from "../../../dev/demo/logins";
 import { ShopDriver } from "../../../dev/support/shop-driver";
 import { createFetchTransport } from "../../../dev/support/transport";
 import { runPostgresTool } from "../../src/backups/postgres-tools";
+import { readExport } from "../reports/readers";
 import { expectRefusal, FIRST_DAY, test } from "../support/fixtures";
 import { createServerProcess } from "../support/processes";
 
@@ -42,14 +43,14 @@ test("the database holds no PIN or token in clear", async ({ shop, database }) =
   expectNoPinOrToken(dump, tokens);
 });
 
-test("no GET response holds a PIN, a PIN hash or a token", async ({ app, shop }) => {
+test("no export or GET response holds a PIN, a PIN hash or a token", async ({ app, shop }) => {
   const { session, tokens } = await exercisePinPrompts(shop);
   const { id: productId } = await shop.createProduct("Baguette", "bakery", 150);
   const days = { day: FIRST_DAY, from: FIRST_DAY, to: FIRST_DAY, month: "2027-03" };
   const query = { ...days, section: "bakery", sellerId: session.seller.id, productId };
   const headers = { authorization: `Bearer ${shop.admin.token}` };
 
-  let bodies = "";
+  let bodies = JSON.stringify(await readExport(app, shop.admin, query));
   for (const { path } of Object.values(ROUTES).filter(({ method }) => method === "GET")) {
     bodies += (await app.inject({ url: path.replace(":id", session.id), query, headers })).body;
   }

@@ -19,13 +19,12 @@ export function ServerClock(): ReactElement {
   const { t } = useTranslation("system");
   const { formatDayAndTime } = useFormat();
   const { serverTime, deviceTime, skew } = useClockComparison();
-  const serverDate = formatDayAndTime(serverTime, "date");
 
   return (
     <View className="gap-2.5">
       <SectionHeading title={t("clock.title")} />
       <Card>
-        <KeyValueRow label={t("clock.server")} value={serverDate} />
+        <KeyValueRow label={t("clock.server")} value={formatDayAndTime(serverTime, "date")} />
         <KeyValueRow label={t("clock.device")} value={formatDayAndTime(deviceTime, "date")} />
       </Card>
       {skew ? (
@@ -40,9 +39,7 @@ export function ServerClock(): ReactElement {
               </Text>
             ))}
           </Card>
-          {skew.direction === "ahead" && (
-            <Text variant="label">{t("clock.restartServer", { date: serverDate })}</Text>
-          )}
+          {skew.direction === "ahead" && <Text variant="label">{t("clock.restartServer")}</Text>}
         </>
       ) : (
         <Notice tone="good">{t("clock.correct")}</Notice>

@@ -88,7 +88,7 @@ export const system = {
     checkDevice: "1. If this device has the wrong time, set it in the device’s own settings.",
     typeCommands: "2. Otherwise, type these two lines on the server:",
     restartServer:
-      "3. Restart the server once the real time has passed {{date}}. Its clock never goes back behind its newest entry.",
+      "3. Then restart the server each morning before opening, until this warning goes away. Its clock never goes back behind its newest entry.",
     day_one: "{{count}} day",
     day_other: "{{count}} days",
     hour_one: "{{count}} hour",

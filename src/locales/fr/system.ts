@@ -92,7 +92,7 @@ export const system: Translation<typeof english> = {
     checkDevice: "1. Si cet appareil n’est pas à l’heure, corrigez-le dans ses propres réglages.",
     typeCommands: "2. Sinon, tapez ces deux lignes sur le serveur :",
     restartServer:
-      "3. Redémarrez le serveur après le {{date}} (heure réelle). Son horloge ne recule jamais avant sa dernière saisie.",
+      "3. Redémarrez ensuite le serveur chaque matin avant l’ouverture, jusqu’à ce que cet avis disparaisse. Son horloge ne recule jamais avant sa dernière saisie.",
     day_one: "{{count}} jour",
     day_other: "{{count}} jours",
     hour_one: "{{count}} heure",
