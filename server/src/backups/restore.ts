@@ -3,7 +3,7 @@ import { sql } from "drizzle-orm";
 import type { Database } from "../db/connection";
 import { runPostgresTool } from "./postgres-tools";
 
-async function isDatabaseEmpty(database: Database): Promise<boolean> {
+export async function isDatabaseEmpty(database: Database): Promise<boolean> {
   const { rowCount } = await database.execute(sql`
     select from pg_class join pg_namespace on pg_namespace.oid = relnamespace
     where nspname <> 'information_schema' and not starts_with(nspname, 'pg_') limit 1`);

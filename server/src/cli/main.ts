@@ -1,3 +1,4 @@
+import { isDatabaseEmpty } from "../backups/restore";
 import { readConfig } from "../config";
 import { connectDatabase } from "../db/connection";
 import { exitWithError } from "../system/process-exit";
@@ -24,6 +25,11 @@ async function runCommand([name = "", argument]: string[]): Promise<void> {
   if (!command) throw new Error(USAGE);
   const config = readConfig(process.env);
   const database = connectDatabase(config.DATABASE_URL);
+  if (command !== runRestore && (await isDatabaseEmpty(database))) {
+    throw new Error(
+      "The database in DATABASE_URL is empty. Set it to the one that the server uses.",
+    );
+  }
   await command({ config, database, argument });
   await database.$client.end();
 }

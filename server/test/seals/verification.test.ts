@@ -41,6 +41,12 @@ test("what follows a closed session lies outside its seal", async ({
   });
 });
 
+test("the verify command fails on an empty database", async ({ scratchDatabase }) => {
+  const result = await runCliCommand(["verify"], { DATABASE_URL: scratchDatabase.url });
+
+  expect(result).toEqual({ exitCode: 1, output: expect.stringContaining("DATABASE_URL is empty") });
+});
+
 test("the verify command names a session edited with the triggers off", async ({
   shop,
   staff,
