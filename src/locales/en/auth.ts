@@ -35,7 +35,7 @@ export const auth = {
   },
   setup: {
     title: "Set up your shop",
-    subtitle: "This is done once. You can change it later in Settings.",
+    subtitle: "This is done once, by the owner.",
     businessName: "Business name",
     currency: "Currency",
     currencyHint: "Three letters. XAF and XOF are shown as FCFA.",

@@ -39,7 +39,7 @@ export const auth: Translation<typeof english> = {
   },
   setup: {
     title: "Configurez votre boutique",
-    subtitle: "À faire une seule fois. Modifiable ensuite dans les réglages.",
+    subtitle: "À faire une seule fois, par le propriétaire.",
     businessName: "Nom de la boutique",
     currency: "Devise",
     currencyHint: "Trois lettres. XAF et XOF s’affichent FCFA.",

@@ -39,7 +39,9 @@ export async function sendEntry(
 ): Promise<SendResult> {
   const { seq, recordedAt } = entry;
   const envelope = { deviceId: connection.deviceId, seq, recordedAt, sentAt };
-  if (!entry.isTimeConfirmed && !isWriteAgePlausible(envelope)) return { outcome: "undated" };
+  // A negative age means that the clock was set back again after the confirmation.
+  const isAgeConfirmed = entry.isTimeConfirmed && recordedAt <= sentAt;
+  if (!isAgeConfirmed && !isWriteAgePlausible(envelope)) return { outcome: "undated" };
 
   const { route, ...parts } = entry.write;
   const request = {
