@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { Button, EmptyState, Notice, ProgressBar, Screen } from "@/components/ui";
-import { useIsOnline } from "@/hooks/api";
+import { isLinkError, useIsOnline } from "@/hooks/api";
 import { useSealVerification, type SealVerification } from "@/hooks/api/useSealVerification";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useFormat } from "@/hooks/useFormat";
@@ -69,7 +69,7 @@ function VerificationActions({
 
   return (
     <>
-      {error && <Notice tone="warning">{getErrorMessage(error)}</Notice>}
+      {error && !isLinkError(error) && <Notice tone="warning">{getErrorMessage(error)}</Notice>}
       <Button
         label={t(isRunning ? "verify.start" : `verify.${getNextAction(page)}`)}
         loading={isRunning}
