@@ -166,6 +166,13 @@ test("each correction of a handed-over session changes its figures", async ({
     await expect(page.getByTestId("review-shortfall")).toHaveText("Shortfall800");
     await expect(page.getByTestId("review-remaining")).toHaveText("Not excused500");
   });
+
+  await test.step("withdraw the excused amount", async () => {
+    await getButton(page, /^Credit sale/).click();
+    await page.getByLabel("Amount", { exact: true }).fill("0");
+    await submitDialog(page, "Save");
+    await expect(page.getByTestId("review-excused")).toBeHidden();
+  });
 });
 
 test("a refused receipt is booked after reopening, and its warning must be accepted", async ({

@@ -1,10 +1,37 @@
-import type { SessionDetail } from "@fournil/domain";
+import type { SessionDetail, SessionTotals } from "@fournil/domain";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { StatTile, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+
+/** The longest formatted amount that stays legible with three tiles on a phone's row. */
+const MAX_COMPACT_AMOUNT_LENGTH = 7;
+
+function BalanceTile({ totals }: { totals: SessionTotals }): ReactElement {
+  const { t } = useTranslation();
+  const { formatAmount } = useFormat();
+  const { shortfall, surplus } = totals;
+  if (surplus > 0) {
+    return (
+      <StatTile
+        label={t("surplus")}
+        value={formatAmount(surplus)}
+        tone="info"
+        testID="review-surplus"
+      />
+    );
+  }
+  return (
+    <StatTile
+      label={t("shortfall")}
+      value={formatAmount(shortfall)}
+      tone={shortfall > 0 ? "danger" : "good"}
+      testID="review-shortfall"
+    />
+  );
+}
 
 interface SessionFiguresProps {
   session: SessionDetail;
@@ -15,10 +42,14 @@ interface SessionFiguresProps {
 export function SessionFigures({ session, badge }: SessionFiguresProps): ReactElement {
   const { t } = useTranslation(["review", "common"]);
   const { formatAmount, formatPercent, currencyLabel } = useFormat();
-  const { expected, collected, shortfall, surplus, shortfallRate, excused, remainingShortfall } =
+  const { expected, collected, shortfall, shortfallRate, excused, remainingShortfall } =
     session.totals;
   // Before the outgoing count, the gap between expected and collected is not a shortfall.
   const isCounted = session.cutOffAt !== null;
+  const hasLongAmount = [expected, collected].some(
+    (amount) => formatAmount(amount).length > MAX_COMPACT_AMOUNT_LENGTH,
+  );
+  const balanceTile = isCounted && <BalanceTile totals={session.totals} />;
   const captions = [
     t("figures.currency", { currency: currencyLabel }),
     isCounted && shortfall > 0 && t("figures.rate", { rate: formatPercent(shortfallRate) }),
@@ -37,23 +68,9 @@ export function SessionFigures({ session, badge }: SessionFiguresProps): ReactEl
           value={formatAmount(collected)}
           testID="review-collected"
         />
-        {isCounted && surplus > 0 && (
-          <StatTile
-            label={t("common:surplus")}
-            value={formatAmount(surplus)}
-            tone="info"
-            testID="review-surplus"
-          />
-        )}
-        {isCounted && surplus === 0 && (
-          <StatTile
-            label={t("common:shortfall")}
-            value={formatAmount(shortfall)}
-            tone={shortfall > 0 ? "danger" : "good"}
-            testID="review-shortfall"
-          />
-        )}
+        {!hasLongAmount && balanceTile}
       </View>
+      {hasLongAmount && balanceTile && <View className="flex-row">{balanceTile}</View>}
       {excused > 0 && (
         <View className="flex-row gap-1.5">
           <StatTile

@@ -1,13 +1,14 @@
-import { LIMITS, type SessionDetail, type WarningCode } from "@fournil/domain";
+import { type SessionDetail, type WarningCode } from "@fournil/domain";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { CheckboxRow, Text, TextField } from "@/components/ui";
+import { CheckboxRow, Text } from "@/components/ui";
 import { useApiMutation, useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 
 import { createSuccessHandler } from "../createSuccessHandler";
 import { MutationDialog } from "../MutationDialog";
+import { OptionalNoteField } from "../OptionalNoteField";
 import { useWarningDescription } from "../useWarningDescription";
 import { CollectedCard } from "./CollectedCard";
 
@@ -80,12 +81,7 @@ export function ValidationDialog({ session, onClose }: SessionDialogProps): Reac
           onChange={(isChecked) => setWarningAccepted(warning.code, isChecked)}
         />
       ))}
-      <TextField
-        label={t("optionalNote")}
-        value={note}
-        onChange={setNote}
-        maxLength={LIMITS.noteLength}
-      />
+      <OptionalNoteField value={note} onChange={setNote} />
     </MutationDialog>
   );
 }

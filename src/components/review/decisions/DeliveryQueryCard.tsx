@@ -1,16 +1,17 @@
-import { LIMITS, QUERY_ANSWERS, type DeliveryQuery, type SessionDetail } from "@fournil/domain";
+import { QUERY_ANSWERS, type DeliveryQuery, type SessionDetail } from "@fournil/domain";
 import Truck from "lucide-react-native/icons/truck";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { useProductLabels } from "@/components/movements/useProductLabels";
-import { Button, TextField } from "@/components/ui";
+import { Button } from "@/components/ui";
 import { useApiMutation, useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 
 import { createSuccessHandler } from "../createSuccessHandler";
 import { MutationDialog } from "../MutationDialog";
+import { OptionalNoteField } from "../OptionalNoteField";
 import { DecisionCard } from "./DecisionCard";
 
 type Answer = (typeof QUERY_ANSWERS)[number];
@@ -58,12 +59,7 @@ function AnswerDialog({ query, answer, onClose }: AnswerDialogProps): ReactEleme
       onConfirm={submitAnswer}
       onClose={onClose}
     >
-      <TextField
-        label={t("optionalNote")}
-        value={note}
-        onChange={setNote}
-        maxLength={LIMITS.noteLength}
-      />
+      <OptionalNoteField value={note} onChange={setNote} />
     </MutationDialog>
   );
 }

@@ -63,6 +63,7 @@ export function DisputeCard({ session, dispute }: DisputeCardProps): ReactElemen
   const [selectedRuling, setSelectedRuling] = useState<Ruling | null>(null);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const { productId, ruling, note, gapReturnedQty } = dispute;
+  const line = session.lines.find((candidate) => candidate.productId === productId);
 
   return (
     <DecisionCard
@@ -72,7 +73,7 @@ export function DisputeCard({ session, dispute }: DisputeCardProps): ReactElemen
       sentences={[
         t(dispute.sessionId === session.id ? "dispute.atStart" : "dispute.atEnd", {
           ...values,
-          price: formatPrice(productId),
+          price: line ? formatMoney(line.unitPrice) : formatPrice(productId),
         }),
         gapReturnedQty > 0 &&
           t("dispute.returned", { count: gapReturnedQty, qty: formatQuantity(gapReturnedQty) }),

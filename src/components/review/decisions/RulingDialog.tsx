@@ -1,7 +1,6 @@
 import {
   findRulingBlocker,
   getRulingCosts,
-  LIMITS,
   type DisputeView,
   type Ruling,
   type SessionDetail,
@@ -10,12 +9,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useProductLabels } from "@/components/movements/useProductLabels";
-import { Card, KeyValueRow, TextField } from "@/components/ui";
+import { Card, KeyValueRow } from "@/components/ui";
 import { useApiMutation, useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 
 import { createSuccessHandler } from "../createSuccessHandler";
 import { MutationDialog } from "../MutationDialog";
+import { OptionalNoteField } from "../OptionalNoteField";
 import { useDisputeLabels } from "./useDisputeLabels";
 
 interface RulingDialogProps {
@@ -82,14 +82,7 @@ export function RulingDialog({
           testID="shop-cost"
         />
       </Card>
-      {!blocker && (
-        <TextField
-          label={t("optionalNote")}
-          value={note}
-          onChange={setNote}
-          maxLength={LIMITS.noteLength}
-        />
-      )}
+      {!blocker && <OptionalNoteField value={note} onChange={setNote} />}
     </MutationDialog>
   );
 }

@@ -13,20 +13,27 @@ import { listLinePrices } from "./listLinePrices";
 const COLUMNS = ["incoming", "assigned", "returned", "stock", "sold", "expected"] as const;
 type Column = (typeof COLUMNS)[number];
 
+/** A line with a larger quantity is written as labelled text, because its columns would touch. */
+const MAX_COLUMN_QTY = 9_999;
+
 // Where the name and the figures do not fit on one line, the figures wrap below the name.
 const ROW_CLASSES = "flex-row flex-wrap items-center px-2.5";
 const NAME_CLASSES = "shrink grow basis-44";
 const FIGURES_CLASSES = "shrink grow basis-72 flex-row flex-wrap";
 const COLUMN_CLASSES: Record<Column, string> = {
   incoming: "min-w-[14%]",
-  assigned: "min-w-[14%] pl-0.5",
-  returned: "min-w-[16%] pl-0.5",
-  stock: "min-w-[14%] pl-0.5",
-  sold: "min-w-[16%] pl-0.5",
+  assigned: "min-w-[14%] pl-1",
+  returned: "min-w-[16%] pl-1",
+  stock: "min-w-[14%] pl-1",
+  sold: "min-w-[16%] pl-1",
   expected: "grow pl-1",
 };
 
 /** `isCounted` is true once the session has an outgoing count. */
+function getHeadingKey(column: Column, isCounted: boolean): Column | "outgoing" {
+  return column === "stock" && isCounted ? "outgoing" : column;
+}
+
 export function LineColumnHeadings({ isCounted }: { isCounted: boolean }): ReactElement {
   const { t } = useTranslation("review");
   return (
@@ -41,7 +48,7 @@ export function LineColumnHeadings({ isCounted }: { isCounted: boolean }): React
             align="right"
             className={COLUMN_CLASSES[column]}
           >
-            {t(`counts.columns.${column === "stock" && isCounted ? "outgoing" : column}`)}
+            {t(`counts.columns.${getHeadingKey(column, isCounted)}`)}
           </Text>
         ))}
       </View>
@@ -61,8 +68,12 @@ export const LineRow = memo(function LineRow({ line, onPress }: LineRowProps): R
   const prices = listLinePrices(line).map(formatMoney).join(" / ");
   const { signedIncoming, signedOutgoing } = line;
 
+  const fitsColumns = COLUMNS.every(
+    (column) => column === "expected" || Math.abs(line[column]) <= MAX_COLUMN_QTY,
+  );
+  // Quantities are not grouped: French groups with a space, which would read as a column gap.
   const formatCell = (column: Column): string =>
-    column === "expected" ? formatAmount(line.expected) : formatQuantity(line[column]);
+    column === "expected" ? formatAmount(line.expected) : String(line[column]);
   const remarks = [
     line.countError && t("counts.countError"),
     line.awaitsQuickCount && t("counts.noQuickCount"),
@@ -73,7 +84,8 @@ export const LineRow = memo(function LineRow({ line, onPress }: LineRowProps): R
       t("counts.signedOutgoing", { qty: formatQuantity(signedOutgoing) }),
   ].filter(Boolean);
   const labelledCells = COLUMNS.map(
-    (column) => `${t(`counts.columns.${column}`)} ${formatCell(column)}`,
+    (column) =>
+      `${t(`counts.columns.${getHeadingKey(column, signedOutgoing !== null)}`)} ${formatCell(column)}`,
   );
 
   return (
@@ -93,18 +105,20 @@ export const LineRow = memo(function LineRow({ line, onPress }: LineRowProps): R
           </Text>
         </Text>
         <View className={FIGURES_CLASSES}>
-          {COLUMNS.map((column) => (
-            <Text
-              key={column}
-              variant="label"
-              weight={column === "sold" || column === "expected" ? "bold" : "medium"}
-              align="right"
-              tabular
-              className={COLUMN_CLASSES[column]}
-            >
-              {formatCell(column)}
-            </Text>
-          ))}
+          {!fitsColumns && <Text variant="label">{labelledCells.join(" · ")}</Text>}
+          {fitsColumns &&
+            COLUMNS.map((column) => (
+              <Text
+                key={column}
+                variant="label"
+                weight={column === "sold" || column === "expected" ? "bold" : "medium"}
+                align="right"
+                tabular
+                className={COLUMN_CLASSES[column]}
+              >
+                {formatCell(column)}
+              </Text>
+            ))}
         </View>
       </View>
       {remarks.length > 0 && (
