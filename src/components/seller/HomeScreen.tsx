@@ -1,5 +1,5 @@
 import { getDutyState, type DutyState, type Timeline } from "@fournil/domain";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { UnsignedChangeHome } from "@/components/handover/UnsignedChangeHome";
@@ -25,7 +25,8 @@ function HomeBody({ timeline, duty, pendingIds }: HomeBodyProps): ReactElement {
   return <OnDutyHome timeline={timeline} span={duty.span} pendingIds={pendingIds} />;
 }
 
-export function HomeScreen(): ReactElement {
+/** Memoized, because the router re-renders a route on navigation and the stock list is costly. */
+export const HomeScreen = memo(function HomeScreen(): ReactElement {
   const { t } = useTranslation(["seller", "common"]);
   const formatRecentTime = useRecentTimeFormat();
   const { id, name } = useAccount();
@@ -54,4 +55,4 @@ export function HomeScreen(): ReactElement {
       )}
     </Screen>
   );
-}
+});

@@ -1,7 +1,7 @@
 import { router } from "expo-router";
 import ArrowLeftRight from "lucide-react-native/icons/arrow-left-right";
 import ListChecks from "lucide-react-native/icons/list-checks";
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
@@ -18,6 +18,8 @@ import { StockList } from "./StockList";
 
 export function OnDutyHome({ timeline, span, pendingIds }: OpenSessionProps): ReactElement {
   const { t } = useTranslation("seller");
+  // The first paint leaves out what is below the fold or needs another request.
+  const hasPainted = useDeferredValue(true, false);
 
   const header = (
     <>
@@ -41,11 +43,11 @@ export function OnDutyHome({ timeline, span, pendingIds }: OpenSessionProps): Re
       <CountNotices />
       <PriceChangeNotice timeline={timeline} lines={span.lines} />
       <StockEventNotices timeline={timeline} span={span} />
-      <SessionNotices />
+      {hasPainted && <SessionNotices />}
     </>
   );
 
-  const footer = (
+  const footer = hasPainted && (
     <RowGroup>
       <ListRow title={t("deliveries.title")} onPress={() => router.push("/seller/deliveries")} />
       <ListRow

@@ -13,10 +13,11 @@ import { useSessionPeriod } from "@/components/session/useSessionPeriod";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import { PaymentList } from "@/components/takings/PaymentList";
 import { Button, Notice, Screen, SectionHeading } from "@/components/ui";
-import { useShop } from "@/hooks/api";
+import { useOutboxEntries, useShop } from "@/hooks/api";
 import { useOwnSession } from "@/hooks/api/useOwnSession";
 import { useFormat } from "@/hooks/useFormat";
 import { useMarkNoticesSeen } from "@/hooks/useSeenNotices";
+import { isUnsent } from "@/stores/outboxStore";
 
 import { DeliveryQueryList } from "./DeliveryQueryList";
 import { DisputeList } from "./DisputeList";
@@ -26,6 +27,21 @@ interface SessionScreenProps {
   sessionId: string;
   /** Puts the disputes and delivery queries above the result, for a notice that announces one. */
   showDecisionsFirst: boolean;
+}
+
+/** The figures of an ended session come from the server, so they omit what is still queued. */
+function UnsentTakingsNotice({ sessionId }: { sessionId: string }): ReactElement | null {
+  const { t } = useTranslation("seller");
+  const count = useOutboxEntries()
+    .filter(isUnsent)
+    .filter(({ write }) => write.route === "recordPayment" && write.params.id === sessionId).length;
+  if (count === 0) return null;
+
+  return (
+    <Notice tone="warning" onPress={() => router.push("/outbox")}>
+      {t("session.unsent", { count })}
+    </Notice>
+  );
 }
 
 export function SessionScreen({ sessionId, showDecisionsFirst }: SessionScreenProps): ReactElement {
@@ -77,6 +93,7 @@ export function SessionScreen({ sessionId, showDecisionsFirst }: SessionScreenPr
       {session.cutOffAt !== null && <SlipButton session={session} />}
       {!showDecisionsFirst && decisions}
       <SectionHeading title={t("takings:title")} />
+      {state !== "open" && <UnsentTakingsNotice sessionId={sessionId} />}
       <PaymentList
         payments={session.payments}
         pendingIds={pendingIds}

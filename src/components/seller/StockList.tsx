@@ -38,7 +38,7 @@ const FILTER_PREDICATES: Record<StockFilter, (product: HeldProduct) => boolean> 
 };
 
 /** The rows that fit under the header on a tall phone. */
-const INITIAL_ROW_COUNT = 8;
+const INITIAL_ROW_COUNT = 7;
 const WINDOW_SIZE = 3;
 const CLOCK_INTERVAL_MS = 5 * 60_000;
 

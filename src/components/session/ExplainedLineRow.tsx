@@ -1,6 +1,6 @@
-import type { ExplainedLine, SessionLine } from "@fournil/domain";
+import type { ExplainedLine } from "@fournil/domain";
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { View } from "react-native";
 
 import { Text } from "@/components/ui";
 
@@ -9,16 +9,14 @@ import type { SessionWording } from "./useSessionWording";
 
 interface ExplainedLineRowProps extends ExplainedLine {
   wording: SessionWording;
-  onPress?: (line: SessionLine) => void;
 }
 
 export const ExplainedLineRow = memo(function ExplainedLineRow({
   line,
   remarks,
   wording,
-  onPress,
 }: ExplainedLineRowProps): ReactElement {
-  const content = (
+  return (
     <View className="gap-1 px-3.5 py-3" testID="explained-line">
       <View className="flex-row items-start gap-3">
         <Text weight="semibold" className="flex-1">
@@ -38,12 +36,5 @@ export const ExplainedLineRow = memo(function ExplainedLineRow({
         </Text>
       ))}
     </View>
-  );
-
-  if (!onPress) return content;
-  return (
-    <Pressable role="button" onPress={() => onPress(line)} className="active:opacity-70">
-      {content}
-    </Pressable>
   );
 });

@@ -1,10 +1,5 @@
-import {
-  createSearchMatcher,
-  explainSessionLines,
-  type SessionLine,
-  type SessionView,
-} from "@fournil/domain";
-import { useMemo, useState, type ReactElement, type ReactNode } from "react";
+import { createSearchMatcher, explainSessionLines, type SessionView } from "@fournil/domain";
+import { useMemo, useState, type ReactElement } from "react";
 
 import {
   Card,
@@ -25,13 +20,6 @@ import { useSessionWording } from "./useSessionWording";
 
 const MIN_SEARCHABLE_LINE_COUNT = 8;
 const INITIAL_ROW_COUNT = 8;
-
-export interface SessionExplanationProps {
-  session: SessionView;
-  header?: ReactNode;
-  footer?: ReactNode;
-  onPressLine?: (line: SessionLine) => void;
-}
 
 function BalanceSum({ session: { totals, cutOffAt } }: { session: SessionView }): ReactElement {
   const wording = useSessionWording();
@@ -64,12 +52,7 @@ function BalanceSum({ session: { totals, cutOffAt } }: { session: SessionView })
 }
 
 /** How a session's result follows from its records. Its `Screen` needs `scroll={false}`. */
-export function SessionExplanation({
-  session,
-  header,
-  footer,
-  onPressLine,
-}: SessionExplanationProps): ReactElement {
+export function SessionExplanation({ session }: { session: SessionView }): ReactElement {
   const wording = useSessionWording();
   const { t, getProductName } = wording;
   const [searchText, setSearchText] = useState("");
@@ -83,13 +66,10 @@ export function SessionExplanation({
     <CardList
       data={matchingLines}
       keyExtractor={({ line }) => line.productId}
-      renderItem={({ item }) => (
-        <ExplainedLineRow {...item} wording={wording} onPress={onPressLine} />
-      )}
+      renderItem={({ item }) => <ExplainedLineRow {...item} wording={wording} />}
       initialNumToRender={INITIAL_ROW_COUNT}
       header={
         <>
-          {header}
           <BalanceSum session={session} />
           <ResultChangeList changes={session.resultChanges} />
           <ExcuseList excuses={session.excuses} />
@@ -107,7 +87,6 @@ export function SessionExplanation({
           title={lines.length === 0 ? t("explanation.noProducts") : t("explanation.noMatch")}
         />
       }
-      footer={footer}
       testID="session-explanation"
     />
   );

@@ -1,5 +1,5 @@
 import { LIMITS, PAYMENT_METHODS } from "@fournil/domain";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useController, useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
@@ -9,7 +9,6 @@ import {
   DiscardGuard,
   FormLargeNumberField,
   FormTextField,
-  navigateBack,
   Notice,
   Screen,
   SegmentedControl,
@@ -18,7 +17,6 @@ import {
 import { useFormat } from "@/hooks/useFormat";
 
 import { CashCounter } from "./CashCounter";
-import { OverlayDiscardDialog } from "./OverlayDiscardDialog";
 import { useTakingsForm, type TakingsFormOptions } from "./useTakingsForm";
 
 interface TakingsFormProps extends TakingsFormOptions {
@@ -26,37 +24,28 @@ interface TakingsFormProps extends TakingsFormOptions {
   disabledReason?: string;
   /** Shown above the form. */
   notice?: string;
-  /** For a form in an overlay. Without it the form is a stack route, and goes back when done. */
-  onClose?: () => void;
 }
 
+/** A stack screen that hands its entry to `onSave`, then goes back. */
 export function TakingsForm({
   disabledReason,
   notice,
-  onClose,
   ...options
 }: TakingsFormProps): ReactElement {
   const { t } = useTranslation(["takings", "common"]);
   const { currencyLabel, currencyDecimals, formatMoney } = useFormat();
-  const closeForm = onClose ?? navigateBack;
-  const { form, computeTotal, warnings, submitForm, confirmWarnings, dismissWarnings } =
-    useTakingsForm(options, closeForm);
+  const { form, isSaving, computeTotal, warnings, submitForm, confirmWarnings, dismissWarnings } =
+    useTakingsForm(options);
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
   const { field: methodField } = useController({ control, name: "method" });
   const [amount, reference] = useWatch({ control, name: ["amount", "reference"] });
-  const [isDiscardRequested, setIsDiscardRequested] = useState(false);
 
   const { editedPayment } = options;
   const hasAmount = typeof amount === "number";
-  const hasUnsavedInput = isDirty && (hasAmount || Boolean(reference));
+  const hasUnsavedInput = isDirty && !isSaving && (hasAmount || Boolean(reference));
   const unchangedReason = editedPayment && !isDirty ? t("form.unchanged") : undefined;
   const canSave = !disabledReason && !unchangedReason;
-
-  function requestClose(): void {
-    if (onClose && hasUnsavedInput) setIsDiscardRequested(true);
-    else closeForm();
-  }
 
   const errorMessage = disabledReason ?? errors.root?.message;
   const footer = (
@@ -76,7 +65,7 @@ export function TakingsForm({
     <Screen
       title={editedPayment ? t("form.editTitle") : t("form.title")}
       subtitle={t("form.subtitle")}
-      onBack={requestClose}
+      back
       width="narrow"
       footer={footer}
       testID="takings-form"
@@ -137,16 +126,7 @@ export function TakingsForm({
           </Notice>
         ))}
       </ConfirmDialog>
-      {onClose ? (
-        <OverlayDiscardDialog
-          visible={isDiscardRequested}
-          onHardwareBack={requestClose}
-          onConfirm={onClose}
-          onCancel={() => setIsDiscardRequested(false)}
-        />
-      ) : (
-        <DiscardGuard dirty={hasUnsavedInput} />
-      )}
+      <DiscardGuard dirty={hasUnsavedInput} />
     </Screen>
   );
 }

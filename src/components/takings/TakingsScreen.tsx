@@ -21,8 +21,6 @@ interface TakingsScreenProps {
   sessionId: string;
   /** The entry to edit. Without it the screen adds one. */
   paymentId?: string;
-  /** For a screen in an overlay. Without it the screen is a stack route. */
-  onClose?: () => void;
 }
 
 interface SessionTakingsProps extends TakingsScreenProps {
@@ -30,12 +28,7 @@ interface SessionTakingsProps extends TakingsScreenProps {
   query: UseQueryResult<unknown>;
 }
 
-function SessionTakings({
-  loadedSession,
-  query,
-  paymentId,
-  onClose,
-}: SessionTakingsProps): ReactElement {
+function SessionTakings({ loadedSession, query, paymentId }: SessionTakingsProps): ReactElement {
   const { t } = useTranslation(["takings", "errors"]);
   const { formatMoney } = useFormat();
   const account = useAccount();
@@ -47,7 +40,7 @@ function SessionTakings({
 
   if (!session) {
     return (
-      <Screen title={t("form.title")} back onBack={onClose}>
+      <Screen title={t("form.title")} back>
         <QueryFallback query={query} />
       </Screen>
     );
@@ -71,7 +64,6 @@ function SessionTakings({
       disabledReason={isWritable ? undefined : t(`errors:codes.session_${state}`)}
       notice={isLateEntry ? t("form.lateEntry") : undefined}
       onSave={savePayment}
-      onClose={onClose}
     />
   );
 }

@@ -6,10 +6,12 @@ import {
   type WriteContent,
 } from "@fournil/domain";
 import { CONTRACTS } from "@fournil/domain/schemas";
+import { useNavigation } from "expo-router";
 import { useRef, useState } from "react";
 import type { UseFormReturn } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 
+import { navigateBack, showToast } from "@/components/ui";
 import { createId } from "@/hooks/api";
 import { useReferenceCheck } from "@/hooks/api/useTakings";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
@@ -37,6 +39,8 @@ export interface TakingsFormOptions {
 
 interface TakingsFormState {
   form: UseFormReturn<FormValues>;
+  /** True once the entry has been handed to `onSave`, after which leaving loses nothing. */
+  isSaving: boolean;
   /** The session's total with the typed amount. */
   computeTotal: (amount: number) => number;
   /** What the user must confirm before the entry is saved. */
@@ -46,16 +50,21 @@ interface TakingsFormState {
   dismissWarnings: () => void;
 }
 
-export function useTakingsForm(
-  { payments, editedPayment, sellableValue = Infinity, onSave }: TakingsFormOptions,
-  onSaved: () => void,
-): TakingsFormState {
+export function useTakingsForm({
+  payments,
+  editedPayment,
+  sellableValue = Infinity,
+  onSave,
+}: TakingsFormOptions): TakingsFormState {
   const { t } = useTranslation("takings");
   const { formatMoney } = useFormat();
   const getErrorMessage = useErrorMessage();
   const checkReference = useReferenceCheck();
+  const navigation = useNavigation();
   const [id] = useState(createId);
   const [warnings, setWarnings] = useState<string[]>([]);
+  const [isSaving, setIsSaving] = useState(false);
+  // A second tap can arrive before the render that disables the button.
   const hasStartedSaving = useRef(false);
   const form = useZodForm(formSchema, {
     defaultValues: {
@@ -91,17 +100,22 @@ export function useTakingsForm(
       setWarnings(messages);
       if (messages.length > 0 || hasStartedSaving.current) return;
       hasStartedSaving.current = true;
+      setIsSaving(true);
       await onSave(body);
-      form.reset(values);
-      onSaved();
+      // The user may have left while a slow server was answering.
+      if (navigation.isFocused()) navigateBack();
     } catch (error) {
       hasStartedSaving.current = false;
-      form.setError("root", { message: getErrorMessage(error) });
+      setIsSaving(false);
+      const message = getErrorMessage(error);
+      if (navigation.isFocused()) form.setError("root", { message });
+      else showToast(t("refused", { amount: formatMoney(body.amount), message }), "error");
     }
   }
 
   return {
     form,
+    isSaving,
     computeTotal,
     warnings,
     submitForm: () => form.handleSubmit((values) => saveValues(values, false))(),

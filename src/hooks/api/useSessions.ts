@@ -13,11 +13,8 @@ export function useSession(
 }
 
 /** Newest first. A seller gets only their own sessions. */
-export function useSessionList(
-  filters: SessionFilters = {},
-  options?: { enabled?: boolean },
-): UseInfiniteQueryResult<SessionSummary[]> {
-  return useApiInfiniteQuery("listSessions", { query: filters }, options);
+export function useSessionList(filters: SessionFilters): UseInfiniteQueryResult<SessionSummary[]> {
+  return useApiInfiniteQuery("listSessions", { query: filters });
 }
 
 /** `month` is "YYYY-MM". */

@@ -168,6 +168,8 @@ export const seller = {
   },
   session: {
     title: "Session",
+    unsent_one: "{{count}} entry is not sent yet, so it is not in these figures.",
+    unsent_other: "{{count}} entries are not sent yet, so they are not in these figures.",
     changed_one: "This result changed once after signing. See why.",
     changed_other: "This result changed {{count}} times after signing. See why.",
     closed: "Closed by {{name}}, {{time}}. Nothing in it can change. Seal {{seal}}",

@@ -27,6 +27,7 @@ export const takings = {
     confirm: "Save anyway",
     cancel: "Check again",
   },
+  refused: "{{amount}} was not recorded. {{message}}",
   saved: {
     accepted: "{{amount}} recorded",
     pending: "{{amount}} saved on this phone, to be sent",

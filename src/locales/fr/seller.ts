@@ -27,7 +27,7 @@ export const seller: Translation<typeof english> = {
     title: "Une passation vous attend",
     description:
       "{{name}} vous passe le rayon : l’inventaire a été signé à {{time}}. Vérifiez chaque ligne, puis signez.",
-    action: "Vérifier l’inventaire",
+    action: "Vérifier l’inventaire ({{name}})",
   },
   outgoing: {
     title: "Votre passation est en attente",
@@ -174,6 +174,9 @@ export const seller: Translation<typeof english> = {
   },
   session: {
     title: "Service",
+    unsent_one: "{{count}} saisie n’est pas encore envoyée : ces chiffres ne l’incluent pas.",
+    unsent_other:
+      "{{count}} saisies ne sont pas encore envoyées : ces chiffres ne les incluent pas.",
     changed_one: "Ce résultat a changé une fois après la signature. Voir pourquoi.",
     changed_other: "Ce résultat a changé {{count}} fois après la signature. Voir pourquoi.",
     closed: "Clôturé par {{name}}, {{time}}. Plus rien ne peut y changer. Sceau {{seal}}",

@@ -32,6 +32,7 @@ export const takings: Translation<typeof english> = {
     confirm: "Enregistrer quand même",
     cancel: "Vérifier",
   },
+  refused: "Le versement de {{amount}} n’a pas été enregistré. {{message}}",
   saved: {
     accepted: "Versement de {{amount}} enregistré",
     pending: "Versement de {{amount}} gardé sur ce téléphone, à envoyer",
