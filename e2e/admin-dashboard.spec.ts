@@ -86,8 +86,10 @@ test.describe("over two days", () => {
 
     const chart = page.getByTestId("sales-chart");
     await expect(chart).toContainText("4,500 FCFA today");
-    const { width, height } = await chart.getByRole("img").boundingBox();
-    await chart.getByRole("img").click({ position: { x: width * 0.76, y: height / 2 } });
+    const { width, height } = await chart.getByRole("img", { name: "FCFA" }).boundingBox();
+    await chart
+      .getByRole("img", { name: "FCFA" })
+      .click({ position: { x: width * 0.76, y: height / 2 } });
     await expect(chart).toContainText("6,000 FCFA");
 
     await page.getByRole("button", { name: "Period: Today" }).click();

@@ -47,6 +47,7 @@ export * from "./views/session";
 export * from "./views/stock";
 export * from "./views/trace";
 export * from "./views/session-events";
+export * from "./views/report-ranges";
 export * from "./views/stock-events";
 export * from "./views/takings";
 export * from "./views/warnings";

@@ -1,13 +1,22 @@
-import { sumBy } from "../collections";
+import { compareStrings, sumBy } from "../collections";
 import { getSignedQuantities } from "../ledger/counts";
 import { getMissingQty } from "../ledger/gap";
 import { compareByOccurrence } from "../ledger/movements";
 import { findStepAt } from "../ledger/steps";
 import { findSpan, getPeriodAt } from "../ledger/timeline";
 import type { Gap, Period, SessionSpan, Timeline } from "../ledger/types";
-import type { Count, Ledger, TraceCountEntry, TraceEntry, TraceSummary } from "../schemas";
+import type {
+  Count,
+  Ledger,
+  TraceCountEntry,
+  TraceDispute,
+  TraceEntry,
+  TraceSummary,
+} from "../schemas";
 import { buildMovementViews } from "./movements";
 import { computeStock, getAvailableQty } from "./stock";
+
+const LISTED_LOSS_COUNT = 5;
 
 /** opening + Σ(sign × term) = closing */
 export const TRACE_TERMS = [
@@ -44,6 +53,16 @@ export function computeProductPosition(
   const steps = period.stepsByProduct.get(productId) ?? [];
   const soldQty = steps.at(-1)?.soldSoFar ?? 0;
   return { qty, soldLaterQty: soldQty - (findStepAt(steps, timestamp)?.soldSoFar ?? 0) };
+}
+
+/** The losses that a summary lists: the largest first, then the newest. */
+export function selectLargestLosses(losses: TraceDispute[]): TraceDispute[] {
+  return [...losses]
+    .sort(
+      (left, right) =>
+        right.missingQty - left.missingQty || compareStrings(right.occurredAt, left.occurredAt),
+    )
+    .slice(0, LISTED_LOSS_COUNT);
 }
 
 function listMovementEntries(ledger: Ledger, period: Period, productId: string): TimedEntry[] {

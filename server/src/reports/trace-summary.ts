@@ -2,6 +2,7 @@ import {
   computeProductPosition,
   getMissingQty,
   SECTIONS,
+  selectLargestLosses,
   sumBy,
   type ProductPosition,
   type TimeRange,
@@ -9,7 +10,7 @@ import {
   type TraceQuery,
   type TraceSummary,
 } from "@fournil/domain";
-import { and, desc, eq, inArray, isNull, or } from "drizzle-orm";
+import { and, eq, inArray, isNull, or } from "drizzle-orm";
 import { alias } from "drizzle-orm/pg-core";
 import type { FastifyInstance } from "fastify";
 import type { Queryable } from "../db/connection";
@@ -21,8 +22,6 @@ import { getSettings } from "../shop/queries";
 import { buildMovementTotals } from "./movement-totals";
 import { sumMovementsByProduct, sumSalesByProduct } from "./product-totals";
 import { createReportScope, getPreviousInstant, readTimelinesAt } from "./scope";
-
-const LISTED_LOSS_COUNT = 5;
 
 /** Sums both sections, because a product can have moved from one to the other. */
 async function getPositionBefore(
@@ -55,7 +54,7 @@ async function sumFirstCounts(
   return sumBy(lines, (line) => line.incoming);
 }
 
-/** The disputes whose units are charged to neither seller, largest first. */
+/** The disputes whose units are charged to neither seller. */
 async function listLosses(
   database: Queryable,
   productId: string,
@@ -87,11 +86,11 @@ async function listLosses(
         isNull(disputes.resolvedAt),
         or(isNull(ruling), eq(ruling, "loss")),
       ),
-    )
-    .orderBy(desc(sessions.openedAt));
-  return rows
-    .map(({ figures, ...dispute }) => ({ ...dispute, missingQty: getMissingQty(figures) }))
-    .sort((left, right) => right.missingQty - left.missingQty);
+    );
+  return rows.map(({ figures, ...dispute }) => ({
+    ...dispute,
+    missingQty: getMissingQty(figures),
+  }));
 }
 
 export async function buildTraceSummary(
@@ -122,6 +121,6 @@ export async function buildTraceSummary(
     closing: closing.qty,
     soldValue: sales?.soldValue ?? 0,
     lossCount: losses.length,
-    largestLosses: losses.slice(0, LISTED_LOSS_COUNT),
+    largestLosses: selectLargestLosses(losses),
   };
 }

@@ -1,4 +1,10 @@
-import { sumBy, TRACE_TERMS } from "@fournil/domain";
+import {
+  mergeProductTotals,
+  mergeTraceSummaries,
+  splitRange,
+  sumBy,
+  TRACE_TERMS,
+} from "@fournil/domain";
 import { expect } from "vitest";
 import { test } from "../support/fixtures";
 import { readExport, readTracePages } from "./readers";
@@ -107,6 +113,23 @@ test("the trace's summary and entries both lead from opening to closing for ever
       entries.at(-1).balance,
     ];
     expect(closingQuantities, JSON.stringify(range)).toEqual(Array(3).fill(summary.closing));
+  }
+});
+
+test("the merged parts of a split range equal the whole range", async ({ shop, staff }) => {
+  const wholeQuery = { from: DAYS[0], to: DAYS[2], productId: shop.getProductId("Baguette") };
+  const readFigures = async (query: typeof wholeQuery) => ({
+    summary: await shop.call(staff.owner, "getTraceSummary", { query }),
+    totals: (await shop.call(staff.owner, "listProductTotals", { query })).items,
+  });
+  const whole = await readFigures(wholeQuery);
+
+  for (const maxDayCount of [1, 2]) {
+    const parts = await Promise.all(splitRange(wholeQuery, maxDayCount).map(readFigures));
+    expect(parts.map((part) => part.summary).reduce(mergeTraceSummaries)).toEqual(whole.summary);
+    expect(new Set(mergeProductTotals(parts.map((part) => part.totals)))).toEqual(
+      new Set(whole.totals),
+    );
   }
 });
 

@@ -36,7 +36,7 @@ export function ProductTotalsScreen(): ReactElement {
   const [searchText, setSearchText] = useState("");
 
   const matchesSearch = createSearchMatcher(searchText);
-  const totalsByProduct = indexBy(query.data?.items ?? [], (totals) => totals.productId);
+  const totalsByProduct = indexBy(query.data ?? [], (totals) => totals.productId);
   const rows = products
     .flatMap((product) => {
       const totals = totalsByProduct.get(product.id);

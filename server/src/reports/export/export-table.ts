@@ -1,6 +1,6 @@
-import { addDays, getShopTime, requireFound, type Product, type RangeQuery } from "@fournil/domain";
+import { getShopTime, requireFound, type Product } from "@fournil/domain";
 import type { Transaction } from "../../db/connection";
-import { createReportScope, type ReportScope } from "../scope";
+import type { ReportScope } from "../scope";
 import type { Table } from "../xlsx/workbook-writer";
 import { getSerialDate, type Cell, type Column, type Row } from "../xlsx/worksheet-xml";
 import type { ExportLabels } from "./labels";
@@ -9,7 +9,7 @@ export const NAME_COLUMN_WIDTH = 24;
 
 export type ExportContext = {
   snapshot: Transaction;
-  query: RangeQuery;
+  days: { day: string; scope: ReportScope }[];
   labels: ExportLabels;
   timeZone: string;
   currencyLabel: string;
@@ -19,7 +19,7 @@ export type ExportContext = {
   getStaffName: (userId: string | null) => string | null;
 };
 
-/** `getValue` gives money in the currency's smallest unit, and a time as a UTC timestamp. */
+/** `getValue` gives money in the currency's smallest unit, and a time as a serial date. */
 export type ExportColumn<Item> = Omit<Column, "header"> & {
   label: keyof ExportLabels["columns"];
   getValue: (item: Item) => Cell;
@@ -31,11 +31,8 @@ type TableDefinition<Item> = {
   listItems: (dayScope: ReportScope) => Promise<Item[]>;
 };
 
-function convertValue(context: ExportContext, format: Column["format"], value: Cell): Cell {
-  if (value === null) return null;
-  if (format === "money") return Number(value) / 10 ** context.moneyDecimals;
-  if (format !== "time" && format !== "dateTime") return value;
-  const { day, time } = getShopTime(value, context.timeZone);
+export function getShopSerialDate({ timeZone }: ExportContext, timestamp: string): number {
+  const { day, time } = getShopTime(timestamp, timeZone);
   return getSerialDate(day, time);
 }
 
@@ -44,16 +41,23 @@ export function createExportTable<Item>(
   context: ExportContext,
   { sheet, columns, listItems }: TableDefinition<Item>,
 ): Table {
-  const { query, timeZone, labels, currencyLabel } = context;
+  const { labels, currencyLabel, moneyDecimals } = context;
 
-  async function* readRowBatches(): AsyncGenerator<Row[]> {
-    for (let day = query.from; day <= query.to; day = addDays(day, 1)) {
-      const date = getSerialDate(day);
-      const items = await listItems(createReportScope({ ...query, from: day, to: day }, timeZone));
-      yield items.map((item) => [
-        date,
-        ...columns.map(({ format, getValue }) => convertValue(context, format, getValue(item))),
-      ]);
+  function* generateRows(date: number, items: Item[]): Generator<Row> {
+    for (const item of items) {
+      const cells = columns.map(({ format, getValue }) => {
+        const value = getValue(item);
+        return format === "money" && typeof value === "number"
+          ? value / 10 ** moneyDecimals
+          : value;
+      });
+      yield [date, ...cells];
+    }
+  }
+
+  async function* readRowBatches(): AsyncGenerator<Iterable<Row>> {
+    for (const { day, scope } of context.days) {
+      yield generateRows(getSerialDate(day), await listItems(scope));
     }
   }
 

@@ -1,20 +1,20 @@
 import { groupBy, type MovementBatch, type QuantityLine } from "@fournil/domain";
 import { inArray, sql } from "drizzle-orm";
-import type { Queryable } from "../../db/connection";
 import { movementBatches, movements } from "../../db/schema";
 import { isMovementInScope, type ReportScope } from "../scope";
 import type { Table } from "../xlsx/workbook-writer";
 import {
   createExportTable,
   createProductColumns,
+  getShopSerialDate,
   NAME_COLUMN_WIDTH,
   type ExportColumn,
   type ExportContext,
 } from "./export-table";
 
-type Batch = { sellerId: string | null } & Pick<
+type Batch = { sellerId: string | null; serialDate: number } & Pick<
   MovementBatch,
-  "id" | "type" | "section" | "reason" | "note" | "isReversal" | "occurredAt" | "createdBy"
+  "id" | "type" | "section" | "reason" | "note" | "isReversal" | "createdBy"
 >;
 type Line = QuantityLine & { batch: Batch; reversal: Batch | undefined };
 
@@ -30,16 +30,20 @@ const sellerId = sql<string | null>`coalesce(
       and movement_batches.type = 'receipt'
     order by opened_at limit 1))`;
 
-async function listLines(database: Queryable, scope: ReportScope): Promise<Line[]> {
+async function listLines(context: ExportContext, scope: ReportScope): Promise<Line[]> {
   const { id, type, section, reason, note, isReversal, occurredAt, createdBy } = movementBatches;
-  const batches = await database
+  const batchRows = await context.snapshot
     .select({ id, type, section, reason, note, isReversal, occurredAt, createdBy, sellerId })
     .from(movementBatches)
     .where(isMovementInScope(scope))
     .orderBy(occurredAt, movementBatches.createdAt);
+  const batches = batchRows.map((row) => ({
+    ...row,
+    serialDate: getShopSerialDate(context, row.occurredAt),
+  }));
   const batchIds = batches.map((batch) => batch.id);
   const { batchId, productId, qty, reversesId } = movements;
-  const lines = await database
+  const lines = await context.snapshot
     .select({ id: movements.id, batchId, productId, qty, reversesId })
     .from(movements)
     .where(inArray(batchId, batchIds))
@@ -92,9 +96,9 @@ export function createMovementsTable(context: ExportContext): Table {
 
   return createExportTable<Line>(context, {
     sheet: "movements",
-    listItems: (scope) => listLines(context.snapshot, scope),
+    listItems: (scope) => listLines(context, scope),
     columns: [
-      { label: "time", format: "time", width: 8, getValue: ({ batch }) => batch.occurredAt },
+      { label: "time", format: "time", width: 8, getValue: ({ batch }) => batch.serialDate },
       { label: "section", format: "text", getValue: ({ batch }) => sections[batch.section] },
       { label: "type", format: "text", getValue: ({ batch }) => movementTypes[batch.type] },
       ...createProductColumns(context),

@@ -3,6 +3,7 @@ import {
   getCurrencyDecimals,
   getCurrencyLabel,
   indexBy,
+  splitRange,
   type ExportQuery,
 } from "@fournil/domain";
 import type { FastifyInstance, FastifyReply } from "fastify";
@@ -11,6 +12,7 @@ import { addRoute } from "../../http/add-route";
 import { listProducts } from "../../products/queries";
 import { getSettings } from "../../shop/queries";
 import { listStaff } from "../../users/queries";
+import { createReportScope } from "../scope";
 import { XLSX_CONTENT_TYPE } from "../xlsx/package-xml";
 import { WorkbookWriter } from "../xlsx/workbook-writer";
 import type { ExportContext } from "./export-table";
@@ -28,7 +30,10 @@ async function loadContext(snapshot: Transaction, query: ExportQuery): Promise<E
   const staffById = indexBy(await listStaff(snapshot), ({ id }) => id);
   return {
     snapshot,
-    query,
+    days: splitRange(query, 1).map((dayQuery) => ({
+      day: dayQuery.from,
+      scope: createReportScope(dayQuery, timeZone),
+    })),
     labels: EXPORT_LABELS[query.language],
     timeZone,
     currencyLabel: getCurrencyLabel(currency),
@@ -38,8 +43,12 @@ async function loadContext(snapshot: Transaction, query: ExportQuery): Promise<E
   };
 }
 
-async function sendWorkbook(context: ExportContext, reply: FastifyReply): Promise<void> {
-  const { query, moneyDecimals } = context;
+async function sendWorkbook(
+  context: ExportContext,
+  fileName: string,
+  reply: FastifyReply,
+): Promise<void> {
+  const { moneyDecimals } = context;
   const disconnection = new AbortController();
   if (reply.raw.destroyed) return;
   reply.raw.once("close", () => disconnection.abort());
@@ -48,7 +57,7 @@ async function sendWorkbook(context: ExportContext, reply: FastifyReply): Promis
   const writer = new WorkbookWriter({ moneyDecimals, signal: disconnection.signal });
   void reply
     .type(XLSX_CONTENT_TYPE)
-    .header("content-disposition", `attachment; filename="fournil_${query.from}_${query.to}.xlsx"`)
+    .header("content-disposition", `attachment; filename="${fileName}"`)
     .send(writer.output);
   try {
     await writer.writeTable(createSessionsTable(context));
@@ -70,10 +79,11 @@ export function registerExportRoute(app: FastifyInstance): void {
     if (activeExportCount === MAX_CONCURRENT_EXPORTS) {
       throw new DomainError("rate_limited", `${MAX_CONCURRENT_EXPORTS} exports are in progress`);
     }
+    const fileName = `fournil_${query.from}_${query.to}.xlsx`;
     activeExportCount += 1;
     try {
       await readSnapshot(app.database, async (snapshot) =>
-        sendWorkbook(await loadContext(snapshot, query), reply),
+        sendWorkbook(await loadContext(snapshot, query), fileName, reply),
       );
     } finally {
       activeExportCount -= 1;

@@ -12,6 +12,7 @@ import { isSessionInScope, type ReportScope } from "../scope";
 import type { Table } from "../xlsx/workbook-writer";
 import {
   createExportTable,
+  getShopSerialDate,
   NAME_COLUMN_WIDTH,
   type ExportColumn,
   type ExportContext,
@@ -69,8 +70,18 @@ export function createSessionsTable(context: ExportContext): Table {
         width: NAME_COLUMN_WIDTH,
         getValue: ({ sellerId }) => getStaffName(sellerId),
       },
-      { label: "openedAt", format: "dateTime", width: 18, getValue: ({ openedAt }) => openedAt },
-      { label: "cutOffAt", format: "dateTime", width: 18, getValue: ({ cutOffAt }) => cutOffAt },
+      {
+        label: "openedAt",
+        format: "dateTime",
+        width: 18,
+        getValue: ({ openedAt }) => getShopSerialDate(context, openedAt),
+      },
+      {
+        label: "cutOffAt",
+        format: "dateTime",
+        width: 18,
+        getValue: ({ cutOffAt }) => cutOffAt && getShopSerialDate(context, cutOffAt),
+      },
       { label: "state", format: "text", width: 16, getValue: ({ state }) => labels.states[state] },
       { label: "soldQty", format: "integer", getValue: ({ totals }) => totals.soldQty },
       { label: "soldValue", format: "money", getValue: ({ totals }) => totals.expected },

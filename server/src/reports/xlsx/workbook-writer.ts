@@ -11,8 +11,10 @@ import {
 } from "./worksheet-xml";
 
 const EXCEL_MAX_ROW_COUNT = 1_048_576;
+/** Short strings are collected young. Long ones stay in the heap until a full collection. */
+const MAX_CHUNK_LENGTH = 16_384;
 
-export type Table = { name: string; columns: Column[]; rowBatches: AsyncIterable<Row[]> };
+export type Table = { name: string; columns: Column[]; rowBatches: AsyncIterable<Iterable<Row>> };
 
 type WorkbookOptions = {
   moneyDecimals: number;
@@ -52,8 +54,13 @@ export class WorkbookWriter {
         }
         rowCount += 1;
         xml += renderRow(columns, row, rowCount);
+        if (xml.length > MAX_CHUNK_LENGTH) {
+          sheet.write(xml);
+          xml = "";
+        }
       }
-      if (!sheet.write(xml)) await once(sheet, "drain", { signal });
+      sheet.write(xml);
+      if (sheet.writableNeedDrain) await once(sheet, "drain", { signal });
     }
     sheet.end(WORKSHEET_END);
   }

@@ -1,4 +1,4 @@
-import { addDays, getMonthDays } from "@fournil/domain";
+import { addDays, countDays, getMonthDays, LIMITS } from "@fournil/domain";
 
 import type { DayRange } from "@/components/ui";
 
@@ -30,12 +30,13 @@ export function getPeriodRange(period: ReportPeriod, today: string): DayRange {
 }
 
 function isDay(text: string | undefined): text is string {
-  return text !== undefined && /^\d{4}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
+  return text !== undefined && /^2\d{3}-\d\d-\d\d$/.test(text) && addDays(text, 0) === text;
 }
 
 /** The period of a route's `from` and `to` parameters, or null unless they form a range. */
 export function parsePeriod({ from, to }: Partial<DayRange>, today: string): ReportPeriod | null {
   if (!isDay(from) || !isDay(to) || from > to) return null;
+  if (countDays(from, to) > LIMITS.rangeDays) return null;
   const kind = RELATIVE_PERIOD_KINDS.find((candidate) => {
     const range = getPeriodRange({ kind: candidate }, today);
     return range.from === from && range.to === to;
