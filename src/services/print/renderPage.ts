@@ -86,6 +86,7 @@ const BASE_STYLE = html`<style>
   }
   footer {
     margin-top: 6mm;
+    break-before: avoid;
   }
   .number {
     text-align: right;
