@@ -28,7 +28,7 @@ export type ExportColumn<Item> = Omit<Column, "header"> & {
 type TableDefinition<Item> = {
   sheet: keyof ExportLabels["sheets"];
   columns: ExportColumn<Item>[];
-  listItems: (dayScope: ReportScope) => Promise<Item[]>;
+  listItems: (dayScope: ReportScope) => Promise<Iterable<Item>>;
 };
 
 export function getShopSerialDate({ timeZone }: ExportContext, timestamp: string): number {
@@ -43,7 +43,7 @@ export function createExportTable<Item>(
 ): Table {
   const { labels, currencyLabel, moneyDecimals } = context;
 
-  function* generateRows(date: number, items: Item[]): Generator<Row> {
+  function* generateRows(date: number, items: Iterable<Item>): Generator<Row> {
     for (const item of items) {
       const cells = columns.map(({ format, getValue }) => {
         const value = getValue(item);

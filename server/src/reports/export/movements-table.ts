@@ -1,6 +1,6 @@
-import { groupBy, type MovementBatch, type QuantityLine } from "@fournil/domain";
-import { inArray, sql } from "drizzle-orm";
-import { movementBatches, movements } from "../../db/schema";
+import type { MovementBatch, MovementLine, QuantityLine } from "@fournil/domain";
+import { sql } from "drizzle-orm";
+import { movementBatches } from "../../db/schema";
 import { isMovementInScope, type ReportScope } from "../scope";
 import type { Table } from "../xlsx/workbook-writer";
 import {
@@ -12,9 +12,10 @@ import {
   type ExportContext,
 } from "./export-table";
 
-type Batch = { sellerId: string | null; serialDate: number } & Pick<
+type StoredLine = Omit<MovementLine, "sourceId">;
+type Batch = { sellerId: string | null; serialDate: number; lines: StoredLine[] } & Pick<
   MovementBatch,
-  "id" | "type" | "section" | "reason" | "note" | "isReversal" | "createdBy"
+  "type" | "section" | "reason" | "note" | "isReversal" | "createdBy"
 >;
 type Line = QuantityLine & { batch: Batch; reversal: Batch | undefined };
 
@@ -30,39 +31,37 @@ const sellerId = sql<string | null>`coalesce(
       and movement_batches.type = 'receipt'
     order by opened_at limit 1))`;
 
-async function listLines(context: ExportContext, scope: ReportScope): Promise<Line[]> {
-  const { id, type, section, reason, note, isReversal, occurredAt, createdBy } = movementBatches;
-  const batchRows = await context.snapshot
-    .select({ id, type, section, reason, note, isReversal, occurredAt, createdBy, sellerId })
+const lines = sql<StoredLine[]>`(
+  select coalesce(json_agg(line), '[]') from (
+    select id, product_id as "productId", qty, reverses_id as "reversesId"
+    from movements where batch_id = movement_batches.id order by line_index
+  ) line)`;
+
+/** A reversal has the time of the line that it reverses, so a day's `batches` hold both. */
+function* generateLines(batches: Batch[]): Generator<Line> {
+  const reversalsByLine = new Map(
+    batches
+      .filter((batch) => batch.isReversal)
+      .flatMap((batch) => batch.lines.map((line) => [line.reversesId, batch])),
+  );
+  for (const batch of batches) {
+    if (batch.isReversal) continue;
+    for (const { id, productId, qty } of batch.lines) {
+      yield { productId, qty, batch, reversal: reversalsByLine.get(id) };
+    }
+  }
+}
+
+async function listLines(context: ExportContext, scope: ReportScope): Promise<Iterable<Line>> {
+  const { type, section, reason, note, isReversal, occurredAt, createdBy } = movementBatches;
+  const rows = await context.snapshot
+    .select({ type, section, reason, note, isReversal, occurredAt, createdBy, sellerId, lines })
     .from(movementBatches)
     .where(isMovementInScope(scope))
     .orderBy(occurredAt, movementBatches.createdAt);
-  const batches = batchRows.map((row) => ({
-    ...row,
-    serialDate: getShopSerialDate(context, row.occurredAt),
-  }));
-  const batchIds = batches.map((batch) => batch.id);
-  const { batchId, productId, qty, reversesId } = movements;
-  const lines = await context.snapshot
-    .select({ id: movements.id, batchId, productId, qty, reversesId })
-    .from(movements)
-    .where(inArray(batchId, batchIds))
-    .orderBy(movements.lineIndex);
-  const linesByBatch = groupBy(lines, (line) => line.batchId);
-  const rows = batches.flatMap((batch) =>
-    (linesByBatch.get(batch.id) ?? []).map((line) => ({ line, batch })),
+  return generateLines(
+    rows.map((row) => ({ ...row, serialDate: getShopSerialDate(context, row.occurredAt) })),
   );
-
-  // A reversal has the time of the line that it reverses, so both are always in the same scope.
-  const reversalsByLine = new Map(rows.map(({ line, batch }) => [line.reversesId, batch]));
-  return rows
-    .filter(({ batch }) => !batch.isReversal)
-    .map(({ line, batch }) => ({
-      productId: line.productId,
-      qty: line.qty,
-      batch,
-      reversal: reversalsByLine.get(line.id),
-    }));
 }
 
 /** A line's quantity is in exactly one of three columns, so that each column can be summed. */

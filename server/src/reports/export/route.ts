@@ -1,3 +1,4 @@
+import { setImmediate } from "node:timers/promises";
 import {
   DomainError,
   getCurrencyDecimals,
@@ -25,15 +26,22 @@ import { createDailySalesTable, createSessionsTable } from "./session-tables";
 const MAX_CONCURRENT_EXPORTS = 2;
 const IDLE_TIMEOUT_MS = 30_000;
 
+async function listDays(query: ExportQuery, timeZone: string): Promise<ExportContext["days"]> {
+  const days: ExportContext["days"] = [];
+  for (const dayQuery of splitRange(query, 1)) {
+    days.push({ day: dayQuery.from, scope: createReportScope(dayQuery, timeZone) });
+    // Converting years of days from the shop's time zone at once would block the event loop.
+    await setImmediate();
+  }
+  return days;
+}
+
 async function loadContext(snapshot: Transaction, query: ExportQuery): Promise<ExportContext> {
   const { currency, timeZone } = await getSettings(snapshot);
   const staffById = indexBy(await listStaff(snapshot), ({ id }) => id);
   return {
     snapshot,
-    days: splitRange(query, 1).map((dayQuery) => ({
-      day: dayQuery.from,
-      scope: createReportScope(dayQuery, timeZone),
-    })),
+    days: await listDays(query, timeZone),
     labels: EXPORT_LABELS[query.language],
     timeZone,
     currencyLabel: getCurrencyLabel(currency),
