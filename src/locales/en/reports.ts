@@ -13,10 +13,10 @@ export const reports = {
   result: {
     onDuty: "On duty",
     noShortfall: "No shortfall",
-    shortfall: "{{amount}}\u00a0short",
-    surplus: "{{amount}}\u00a0surplus",
-    excused: "{{amount}}\u00a0excused",
-    sold: "sold\u00a0{{amount}}",
+    shortfall: "{{amount}} short",
+    surplus: "{{amount}} surplus",
+    excused: "{{amount}} excused",
+    sold: "sold {{amount}}",
   },
   print: {
     date: "Date",

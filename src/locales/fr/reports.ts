@@ -19,10 +19,10 @@ export const reports: Translation<typeof english> = {
   result: {
     onDuty: "En service",
     noShortfall: "Sans manquant",
-    shortfall: "Manque\u00a0{{amount}}",
-    surplus: "excédent\u00a0{{amount}}",
-    excused: "justifié\u00a0{{amount}}",
-    sold: "vendu\u00a0{{amount}}",
+    shortfall: "Manque {{amount}}",
+    surplus: "excédent {{amount}}",
+    excused: "justifié {{amount}}",
+    sold: "vendu {{amount}}",
   },
   print: {
     date: "Date",
