@@ -14,15 +14,8 @@ import {
   signCount,
   submitPin,
 } from "./support/handover";
+import { stopServer } from "./support/outage";
 import { recordTakings } from "./support/takings";
-
-async function stopServer(server: ServerProcess, page: Page, homeButtonName: string) {
-  await expect(page.getByRole("button", { name: homeButtonName })).toBeVisible();
-  // The app fetches its remaining routes in the background.
-  await page.waitForLoadState("networkidle");
-  await server.stop();
-  await expect(page.getByTestId("offline-banner")).toBeVisible();
-}
 
 /** Lets the next request to `pattern` commit on the server, and drops its answer. */
 function dropNextAnswer(server: ServerProcess, page: Page, pattern: string) {
@@ -54,7 +47,7 @@ test("a change of service in an outage is signed later and booked when it happen
 }) => {
   const outgoing = await shop.openSession(staff.aicha, { Baguette: 20 });
   const page = await openPhone(staff.aicha);
-  await stopServer(server, page, "Hand over");
+  await stopServer(server, page);
   await changeServiceOffline(page);
   await expect(page.getByText(/Count it on the paper sheet/)).toBeVisible();
   await expectAccessible(page);
@@ -90,7 +83,7 @@ test("a witness signs after an outage for an outgoing seller who has left", asyn
 }) => {
   const outgoing = await shop.openSession(staff.aicha, { Baguette: 20 });
   const page = await openPhone(staff.aicha);
-  await stopServer(server, page, "Hand over");
+  await stopServer(server, page);
   await changeServiceOffline(page);
 
   await server.start();
@@ -117,7 +110,7 @@ test("a closing count from an outage asks only for the missing and the moved lin
     { minutesAgo: 60 },
   );
   const page = await openPhone(staff.aicha);
-  await stopServer(server, page, "Hand over");
+  await stopServer(server, page);
   await countOutgoing(page, [5, 4]);
   await page.getByRole("radio", { name: "Closing time" }).click();
   await pressButton(page, "Sign later");

@@ -22,8 +22,9 @@ import { useSheetCommands, type SheetCommandOptions } from "./sheet/useSheetComm
 export interface CountSheetProps extends SheetRules, SheetCommandOptions {
   draft: SheetDraft;
   title: string;
-  /** The draft's age, or that it is saved, is appended to it. */
   subtitle?: string;
+  /** Appends the draft's age, or that it is saved, to `subtitle`. Defaults to true. */
+  showsDraftStatus?: boolean;
   onBack: () => void;
   /** Fixed content between the title and the progress. */
   header?: ReactNode;
@@ -45,7 +46,7 @@ export function CountSheet(props: CountSheetProps): ReactElement {
   useHardwareKeyboard(containerRef, commands);
 
   function selectSearchResult(product: Product): void {
-    draft.moveCursor(product.id);
+    draft.moveCursor(product.id, { returnId: draft.state.cursorId });
     setIsSearching(false);
   }
 
@@ -64,6 +65,7 @@ export function CountSheet(props: CountSheetProps): ReactElement {
             draft={draft}
             title={title}
             subtitle={subtitle}
+            showsDraftStatus={props.showsDraftStatus ?? true}
             onBack={onBack}
             onSearch={() => setIsSearching(true)}
           />

@@ -38,6 +38,7 @@ export function MissingLinesSheet({
       {...rules}
       draft={draft}
       title={t("missing.title")}
+      subtitle={t("title")}
       onBack={navigateBack}
       header={<Notice tone="warning">{t("missing.notice", { time })}</Notice>}
       zeroKey="none"

@@ -57,7 +57,7 @@ export function QuickCountSheet({
       {...rules}
       draft={draft}
       title={t("quick.title")}
-      subtitle={productIds ? undefined : t("quick.subtitle")}
+      subtitle={t("quick.subtitle")}
       onBack={onClose}
       foldedLabel={t("held.folded", { count: rules.foldedProducts.length })}
       allowsBlankLines

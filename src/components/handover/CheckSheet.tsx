@@ -54,6 +54,7 @@ export function CheckSheet({
       draft={draft}
       title={t("check.title", { name: getStaffName(change.outgoingSellerId) })}
       subtitle={t("check.subtitle", { name: getStaffName(sellerId) })}
+      showsDraftStatus={false}
       onBack={onBack}
       zeroKey="none"
       finishLabel={t("count:sheet.finish")}

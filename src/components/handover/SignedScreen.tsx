@@ -1,10 +1,19 @@
 import { canCancelHandover, findWaitingHandover, type SessionRecord } from "@fournil/domain";
 import { router } from "expo-router";
+import X from "lucide-react-native/icons/x";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, navigateBack, Notice, ResultMark, Screen, Text } from "@/components/ui";
+import {
+  Button,
+  IconButton,
+  navigateBack,
+  Notice,
+  ResultMark,
+  Screen,
+  Text,
+} from "@/components/ui";
 import { useAccount, useShop } from "@/hooks/api";
 import { useSession } from "@/hooks/api/useSessions";
 import type { CountContext } from "@/hooks/count/useCountContext";
@@ -29,17 +38,18 @@ function SignedResult({ sessionId }: { sessionId: string }): ReactElement {
   const corrections = query.data.disputes.filter(
     (dispute) => dispute.previousSessionId === sessionId,
   );
-  const openExplanation = (): void => router.navigate(`/${role}/session/${sessionId}`);
+  const sessionPath = `/${role}/session/${sessionId}`;
+  const explanationPath = role === "seller" ? `/seller/explanation/${sessionId}` : sessionPath;
 
   return (
     <>
       <SessionResult session={query.data} />
       {corrections.length > 0 && (
-        <Notice tone="warning" onPress={openExplanation}>
+        <Notice tone="warning" onPress={() => router.navigate(sessionPath)}>
           {t("signed.corrections", { count: corrections.length })}
         </Notice>
       )}
-      <ExplanationLink onPress={openExplanation} />
+      <ExplanationLink onPress={() => router.navigate(explanationPath)} />
       <SlipButton session={query.data} />
     </>
   );
@@ -59,21 +69,13 @@ export function SignedScreen({ context, session }: SignedScreenProps): ReactElem
   const canContinue = handover !== undefined && account.role === "seller";
   const name = getStaffName(session.sellerId);
 
-  const footer = (
-    <>
-      {canContinue && (
-        <Button
-          label={isSigner ? t("signed.passPhone") : t("signed.continue")}
-          onPress={() => router.replace("/seller/check")}
-        />
-      )}
-      <Button
-        label={t("common:done")}
-        variant={canContinue ? "ghost" : "primary"}
-        size={canContinue ? "sm" : "md"}
-        onPress={navigateBack}
-      />
-    </>
+  const footer = canContinue ? (
+    <Button
+      label={isSigner ? t("signed.passPhone") : t("signed.continue")}
+      onPress={() => router.replace("/seller/check")}
+    />
+  ) : (
+    <Button label={t("common:done")} onPress={navigateBack} />
   );
 
   return (
@@ -86,6 +88,14 @@ export function SignedScreen({ context, session }: SignedScreenProps): ReactElem
         <Text variant="caption" tone="muted" align="center">
           {[name, t(`common:sections.${session.section}`), formatPeriod(session)].join(" · ")}
         </Text>
+        {canContinue && (
+          <IconButton
+            icon={X}
+            label={t("common:done")}
+            onPress={navigateBack}
+            className="absolute right-0 top-0"
+          />
+        )}
       </View>
       {witnessId ? (
         <Notice>{t("signed.witnessed", { witness: getStaffName(witnessId), name })}</Notice>

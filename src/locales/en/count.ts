@@ -69,7 +69,7 @@ export const count = {
   },
   quick: {
     title: "Quick count",
-    subtitle: "Any products",
+    subtitle: "What is left",
     finish: "Save",
     empty: "Count at least one product.",
     saved: "Count saved",
@@ -103,13 +103,6 @@ export const count = {
     queried: "{{claimedQty}} came, not {{bookedQty}}: the administrator will decide",
     counted: "Your count",
     empty: "Nothing on the shelf",
-  },
-  query: {
-    title: "Query this delivery",
-    description:
-      "{{qty}} {{product}} were booked. The figure stands until the administrator decides.",
-    field: "How many came?",
-    required: "Enter how many came.",
   },
   notices: {
     draft: {

@@ -42,7 +42,7 @@ export const count: Translation<typeof english> = {
     leaveOut_one: "{{count}} livré : ne le comptez pas",
     leaveOut_other: "{{count}} livrés : ne les comptez pas",
     includesDeliveries: "livraison de {{qty}} comprise ?",
-    split: "{{shelfQty}} en rayon + livraison de {{deliveredQty}} ?",
+    split: "{{shelfQty}} en rayon + {{deliveredQty}} livré(s) ?",
     acceptSplit: "Compter {{qty}}",
     fewer: "{{qty}} de moins, soit {{amount}}",
     more: "{{qty}} de plus, soit {{amount}}",
@@ -72,7 +72,7 @@ export const count: Translation<typeof english> = {
   },
   quick: {
     title: "Comptage rapide",
-    subtitle: "Au choix",
+    subtitle: "Restant",
     finish: "Valider",
     empty: "Comptez au moins un produit.",
     saved: "Comptage enregistré",
@@ -106,13 +106,6 @@ export const count: Translation<typeof english> = {
     queried: "Reçu {{claimedQty}}, et non {{bookedQty}} : l’administrateur tranchera",
     counted: "Votre inventaire",
     empty: "Rien en rayon",
-  },
-  query: {
-    title: "Contester cette livraison",
-    description:
-      "Livraison enregistrée : {{qty}} {{product}}. Ce chiffre vaut jusqu’à la décision de l’administrateur.",
-    field: "Combien en avez-vous reçu ?",
-    required: "Saisissez la quantité reçue.",
   },
   notices: {
     draft: {

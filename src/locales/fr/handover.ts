@@ -100,7 +100,7 @@ export const handover: Translation<typeof english> = {
   unsigned: {
     greeting: "Bonjour, {{name}}",
     subtitle: "{{section}} · en service depuis {{time}}",
-    takings: "Versé jusqu’ici",
+    takings: "Déjà versé",
     takingsCaption: "{{currency}} · gardé sur ce téléphone",
     lead: "La passation n’est pas encore signée.",
     offline:

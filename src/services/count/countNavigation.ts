@@ -27,7 +27,7 @@ function openHostedSheet(activeSheet: HostedSheet, ending: SessionEnding = "hand
 export function closeHostedSheet(): void {
   if (!useCountFlowStore.getState().activeSheet) return;
   if (navigationTimer) clearTimeout(navigationTimer);
-  else router.back();
+  else router.dismissTo("/seller");
   navigationTimer = null;
   resetCountFlow();
 }

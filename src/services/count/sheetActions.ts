@@ -77,9 +77,10 @@ export function advanceCursor(sheet: Sheet): SheetOutcome {
   if (line && getLineNote(sheet, line)?.severity === "error") return "invalid";
 
   const nextIndex = getCursorIndex(sheet) + 1;
+  const returnIndex = sheet.indexById.get(sheet.draft.returnId ?? "");
   const nextLine = sheet.allowsBlankLines
     ? sheet.lines[nextIndex]
-    : findPendingLine(sheet, nextIndex);
+    : findPendingLine(sheet, returnIndex ?? nextIndex);
   if (!nextLine) return finishSheet(sheet);
   sheet.draft.moveCursor(nextLine.id);
   return nextLine === line ? "incomplete" : "moved";

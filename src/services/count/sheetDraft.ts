@@ -20,6 +20,7 @@ export interface StoredDraft {
   entries: Map<string, Entry>;
 }
 
+type CursorOptions = Partial<Pick<SheetDraft, "isEditing" | "returnId">>;
 type Listener = () => void;
 
 /** The last key segment of a draft's state. Every other key of a draft ends in a product id. */
@@ -42,6 +43,8 @@ function notifyListeners(listeners: Set<Listener> | undefined): void {
 export class SheetDraft {
   /** True once the cursor's line takes further digits, instead of being replaced by the next one. */
   isEditing: boolean;
+  /** The line that the cursor jumped from, and that Next goes back to. */
+  returnId: string | null = null;
   /** Incremented by `clear`, which invalidates everything derived from the entries. */
   generation = 0;
   state: DraftState;
@@ -73,7 +76,8 @@ export class SheetDraft {
     if (entry && !this.state.startedAt) this.updateState({ startedAt: new Date().toISOString() });
   }
 
-  moveCursor(productId: string, { isEditing = false } = {}): void {
+  moveCursor(productId: string, { isEditing = false, returnId = null }: CursorOptions = {}): void {
+    this.returnId = returnId;
     this.isEditing = isEditing;
     this.updateState({ cursorId: productId, wasLineBlank: !this.entries.has(productId) });
   }

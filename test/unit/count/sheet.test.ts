@@ -73,6 +73,12 @@ describe("the cursor", () => {
     expect(getCursorLine(sheet)?.id).toBe("baguette");
   });
 
+  it("goes back to the line that a search left", () => {
+    const sheet = openSheet();
+    sheet.draft.moveCursor("loaf", { returnId: "baguette" });
+    expect(getCursorLine(typeKeys(sheet, "2>"))?.id).toBe("baguette");
+  });
+
   it("stays on a line with an error", () => {
     const sheet = openSheet({ describeLine: () => ({ severity: "error", text: "too many" }) });
     expect(advanceCursor(typeKeys(sheet, "9"))).toBe("invalid");

@@ -8,14 +8,14 @@ import { useState, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { CardList, EmptyState, Notice, Text } from "@/components/ui";
-import { createId, useShop } from "@/hooks/api";
+import { useShop } from "@/hooks/api";
 import { useNoteFormatters } from "@/hooks/count/useNoteFormatters";
 import { describeDifference, describeWaitingDeliveries } from "@/services/count/lineNotes";
 import type { DraftQuery } from "@/stores/serviceChangeStore";
 
+import { DeliveryQueryForm } from "../../seller/DeliveryQueryForm";
 import { CorrectionsNotice } from "../CorrectionsNotice";
 import { CountedRow } from "./CountedRow";
-import { DeliveryQueryDialog } from "./DeliveryQueryDialog";
 import { DeliveryRow } from "./DeliveryRow";
 
 type ReviewRow = { key: string } & (
@@ -61,12 +61,9 @@ export function IncomingReviewList(props: IncomingReviewListProps): ReactElement
   const { getStaffName } = useShop();
   const [queriedDelivery, setQueriedDelivery] = useState<WaitingDelivery | null>(null);
 
-  /** Claiming the booked quantity withdraws the query. */
-  function saveQuery({ id: movementId, bookedQty }: WaitingDelivery, qty: number): void {
-    const otherQueries = queries.filter((query) => query.movementId !== movementId);
-    const query = { movementId, content: { id: createId(), qty } };
-    onChangeQueries(qty === bookedQty ? otherQueries : [...otherQueries, query]);
-    setQueriedDelivery(null);
+  function saveQuery(query: DraftQuery): void {
+    const otherQueries = queries.filter(({ movementId }) => movementId !== query.movementId);
+    onChangeQueries([...otherQueries, query]);
   }
 
   function describeRow({ product, qty, stock }: CountDifference): string {
@@ -131,9 +128,13 @@ export function IncomingReviewList(props: IncomingReviewListProps): ReactElement
         empty={<EmptyState title={t("review.empty")} />}
       />
       {queriedDelivery && (
-        <DeliveryQueryDialog
-          delivery={queriedDelivery}
-          onSubmit={(qty) => saveQuery(queriedDelivery, qty)}
+        <DeliveryQueryForm
+          delivery={{
+            productName: queriedDelivery.product.name,
+            bookedQty: queriedDelivery.bookedQty,
+            occurredAt: queriedDelivery.batch.occurredAt,
+          }}
+          onSubmit={(content) => saveQuery({ movementId: queriedDelivery.id, content })}
           onClose={() => setQueriedDelivery(null)}
         />
       )}

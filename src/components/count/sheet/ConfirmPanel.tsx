@@ -40,7 +40,9 @@ export function ConfirmPanel({ sheet, onConfirm }: ConfirmPanelProps): ReactElem
           label={t("check.correct")}
           icon={Pencil}
           variant="outline"
-          onPress={() => sheet.draft.moveCursor(product.id, { isEditing: true })}
+          onPress={() =>
+            sheet.draft.moveCursor(product.id, { isEditing: true, returnId: sheet.draft.returnId })
+          }
           className="w-[44%]"
           testID="count-correct"
         />

@@ -29,7 +29,8 @@ function getProductId({ id }: Product): string {
 export function LineList({ sheet, allowsSales, footer }: LineListProps): ReactElement {
   const { t } = useTranslation("count");
   const format = useFormat();
-  const rowHeight = Math.ceil(BASE_ROW_HEIGHT * Math.max(1, useWindowDimensions().fontScale));
+  const fontScale = Math.max(1, useWindowDimensions().fontScale);
+  const rowHeight = Math.ceil(BASE_ROW_HEIGHT * fontScale);
   const listRef = useRef<FlatList<Product>>(null);
   const viewportRef = useRef({ offset: 0, height: 0 });
 
@@ -52,12 +53,13 @@ export function LineList({ sheet, allowsSales, footer }: LineListProps): ReactEl
         product={item}
         index={index}
         height={rowHeight}
+        fontScale={fontScale}
         allowsSales={allowsSales}
         format={format}
         t={t}
       />
     ),
-    [allowsSales, format, rowHeight, sheet, t],
+    [allowsSales, fontScale, format, rowHeight, sheet, t],
   );
 
   return (

@@ -1,37 +1,51 @@
 import { memo, type ReactElement } from "react";
-import { Pressable, View } from "react-native";
+import { Pressable, View, type ViewStyle } from "react-native";
 
 import { joinClasses, Text } from "@/components/ui";
 import { getSelectedButtonProps } from "@/components/ui/controls/getSelectedButtonProps";
 import { useDraftValue, useLineValue } from "@/hooks/count/useDraftValue";
 import { getLineQty, getMovedQty } from "@/services/count/sheet";
 import { recordSale } from "@/services/count/sheetActions";
+import { sizes } from "@/theme";
 
 import type { LineProps } from "./lineContent";
 import { LineIcon } from "./LineIcon";
 import { LineLabel } from "./LineLabel";
 import { LineValue } from "./LineValue";
 
+/** The room that "Sold one" leaves for the figure on its right, at 100% text size. */
+const FIGURE_WIDTHS = { short: 44, long: 88 };
+const MAX_SHORT_QTY = 999;
+const SOLD_ONE_WIDTH = 46;
+
 interface LineRowProps extends LineProps {
   index: number;
   height: number;
+  fontScale: number;
   allowsSales: boolean;
 }
 
-function SoldOneButton({ sheet, product, t }: LineProps): ReactElement {
+/** Drawn over the row's own button, because one button cannot contain another. */
+function SoldOneButton({
+  sheet,
+  product,
+  t,
+  style,
+}: LineProps & { style: ViewStyle }): ReactElement {
   return (
     <Pressable
       role="button"
       aria-label={t("line.soldOneOf", { product: product.name })}
       onPress={() => recordSale(sheet, product.id)}
-      className="-ml-2 min-w-touch justify-center pr-1.5 active:opacity-50"
+      className="absolute inset-y-0 justify-center active:opacity-50"
+      style={style}
     >
       <Text
         variant="micro"
         weight="semibold"
         tone="muted"
         align="center"
-        className="overflow-hidden rounded-card bg-panel px-1.5 py-1"
+        className="overflow-hidden rounded-card bg-panel py-1"
       >
         {t("line.soldOne")}
       </Text>
@@ -42,21 +56,19 @@ function SoldOneButton({ sheet, product, t }: LineProps): ReactElement {
 export const LineRow = memo(function LineRow({
   index,
   height,
+  fontScale,
   allowsSales,
   ...line
 }: LineRowProps): ReactElement {
   const { sheet, product } = line;
   const { draft } = sheet;
   const isActive = useDraftValue(draft, () => draft.state.cursorId === product.id);
-  const canSell = useLineValue(
-    draft,
-    product.id,
-    () =>
-      allowsSales &&
-      !isActive &&
-      getMovedQty(sheet, product.id) === 0 &&
-      (getLineQty(sheet, product.id) ?? 0) > 0,
-  );
+  const sellableQty = useLineValue(draft, product.id, () => {
+    const canSell = allowsSales && !isActive && getMovedQty(sheet, product.id) === 0;
+    return canSell ? (getLineQty(sheet, product.id) ?? 0) : 0;
+  });
+  const figureWidth = FIGURE_WIDTHS[sellableQty > MAX_SHORT_QTY ? "long" : "short"] * fontScale;
+  const buttonWidth = SOLD_ONE_WIDTH * fontScale;
 
   return (
     <View
@@ -75,13 +87,22 @@ export const LineRow = memo(function LineRow({
         role="button"
         {...getSelectedButtonProps(isActive)}
         onPress={() => draft.moveCursor(product.id)}
-        className="flex-1 flex-row items-center gap-2.5 px-3 active:opacity-60"
+        className="flex-1 flex-row items-center gap-2 px-gutter active:opacity-60"
       >
         <LineIcon {...line} />
         <LineLabel {...line} />
-        <LineValue {...line} isActive={isActive} />
+        <LineValue
+          {...line}
+          isActive={isActive}
+          minWidth={sellableQty > 0 ? figureWidth + buttonWidth : 0}
+        />
       </Pressable>
-      {canSell && <SoldOneButton {...line} />}
+      {sellableQty > 0 && (
+        <SoldOneButton
+          {...line}
+          style={{ right: sizes.gutter + figureWidth, width: buttonWidth }}
+        />
+      )}
     </View>
   );
 });

@@ -18,8 +18,9 @@ const VALUE_TONES: Record<LineFlag, TextTone> = {
 /** A line's figure, after the one that it replaces. Only this part re-renders on a digit. */
 export const LineValue = memo(function LineValue({
   isActive,
+  minWidth,
   ...line
-}: LineProps & { isActive: boolean }): ReactElement {
+}: LineProps & { isActive: boolean; minWidth: number }): ReactElement {
   const { sheet, product, format } = line;
   const enteredQty = useLineValue(sheet.draft, product.id, () => getLineQty(sheet, product.id));
   const flag = useLineValue(sheet.draft, product.id, () => getLineFlag(line));
@@ -35,7 +36,7 @@ export const LineValue = memo(function LineValue({
   const placeholder = isActive ? "" : "–";
 
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-center justify-end" style={{ minWidth }}>
       {replacedQty !== null && replacedQty !== qty && (
         <Text variant="heading" weight="medium" tone="muted" strikethrough className="mr-2">
           {format.formatQuantity(replacedQty)}

@@ -10,6 +10,7 @@ interface SheetHeaderProps {
   draft: SheetDraft;
   title: string;
   subtitle?: string;
+  showsDraftStatus: boolean;
   onBack: () => void;
   onSearch: () => void;
 }
@@ -18,6 +19,7 @@ export function SheetHeader({
   draft,
   title,
   subtitle,
+  showsDraftStatus,
   onBack,
   onSearch,
 }: SheetHeaderProps): ReactElement {
@@ -28,7 +30,7 @@ export function SheetHeader({
   return (
     <ScreenHeader
       title={title}
-      subtitle={subtitle ? `${subtitle} · ${draftStatus}` : draftStatus}
+      subtitle={[subtitle, showsDraftStatus && draftStatus].filter(Boolean).join(" · ")}
       onBack={onBack}
       right={
         <IconButton icon={Search} label={t("search.open")} onPress={onSearch} className="-mx-2" />
