@@ -1,13 +1,14 @@
 import Delete from "lucide-react-native/icons/delete";
 import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Pressable, useWindowDimensions, View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 
 import { Icon, Text } from "@/components/ui";
 import { useDraftValue } from "@/hooks/count/useDraftValue";
 import { formatExpression, isOperator } from "@/services/count/expression";
 import { isOnLastLine, type Sheet } from "@/services/count/sheet";
 
+import { SheetButton } from "./SheetButton";
 import type { SheetCommands } from "./useSheetCommands";
 
 const KEY_ROWS = [
@@ -41,15 +42,14 @@ interface KeyProps {
 
 function Key({ name, label, onPress, children }: KeyProps): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <SheetButton
       aria-label={label}
       onPress={onPress}
       className="flex-1 items-center justify-center rounded-card border border-border bg-white active:bg-accent-soft"
       testID={`count-key-${name}`}
     >
       {children}
-    </Pressable>
+    </SheetButton>
   );
 }
 
@@ -57,8 +57,7 @@ function NextKey({ sheet, commands, finishLabel }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const isLast = useDraftValue(sheet.draft, () => isOnLastLine(sheet));
   return (
-    <Pressable
-      role="button"
+    <SheetButton
       onPress={commands.pressNext}
       className="flex-1 items-center justify-center rounded-card bg-accent active:bg-accent-dark"
       testID="count-key-next"
@@ -66,7 +65,7 @@ function NextKey({ sheet, commands, finishLabel }: KeypadProps): ReactElement {
       <Text weight="semibold" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
         {isLast ? finishLabel : t("next")}
       </Text>
-    </Pressable>
+    </SheetButton>
   );
 }
 

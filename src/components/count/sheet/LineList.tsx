@@ -13,7 +13,7 @@ import { LineRow } from "./LineRow";
 const BASE_ROW_HEIGHT = 60;
 const ROWS_PER_BATCH = 9;
 /** The number of viewport heights that stay mounted. */
-const WINDOW_SIZE = 3;
+const WINDOW_SIZE = 2;
 
 interface LineListProps {
   sheet: Sheet;

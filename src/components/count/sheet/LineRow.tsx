@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from "react";
-import { Pressable, View, type ViewStyle } from "react-native";
+import { View, type ViewStyle } from "react-native";
 
 import { joinClasses, Text } from "@/components/ui";
 import { getSelectedButtonProps } from "@/components/ui/controls/getSelectedButtonProps";
@@ -12,6 +12,7 @@ import type { LineProps } from "./lineContent";
 import { LineIcon } from "./LineIcon";
 import { LineLabel } from "./LineLabel";
 import { LineValue } from "./LineValue";
+import { SheetButton } from "./SheetButton";
 
 /** The room that "Sold one" leaves for the figure on its right, at 100% text size. */
 const FIGURE_WIDTHS = { short: 44, long: 88 };
@@ -33,8 +34,7 @@ function SoldOneButton({
   style,
 }: LineProps & { style: ViewStyle }): ReactElement {
   return (
-    <Pressable
-      role="button"
+    <SheetButton
       aria-label={t("line.soldOneOf", { product: product.name })}
       onPress={() => recordSale(sheet, product.id)}
       className="absolute inset-y-0 justify-center active:opacity-50"
@@ -49,7 +49,7 @@ function SoldOneButton({
       >
         {t("line.soldOne")}
       </Text>
-    </Pressable>
+    </SheetButton>
   );
 }
 
@@ -83,11 +83,11 @@ export const LineRow = memo(function LineRow({
       {isActive && (
         <View className="absolute inset-0 rounded-card border-2 border-accent bg-accent-tint" />
       )}
-      <Pressable
-        role="button"
+      <SheetButton
         {...getSelectedButtonProps(isActive)}
         onPress={() => draft.moveCursor(product.id)}
-        className="flex-1 flex-row items-center gap-2 px-gutter active:opacity-60"
+        // Containment limits the layout after a digit to this line.
+        className="absolute inset-0 flex-row items-center gap-2 px-gutter active:opacity-60 web:[contain:strict]"
       >
         <LineIcon {...line} />
         <LineLabel {...line} />
@@ -96,7 +96,7 @@ export const LineRow = memo(function LineRow({
           isActive={isActive}
           minWidth={sellableQty > 0 ? figureWidth + buttonWidth : 0}
         />
-      </Pressable>
+      </SheetButton>
       {sellableQty > 0 && (
         <SoldOneButton
           {...line}

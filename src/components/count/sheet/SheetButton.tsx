@@ -1,0 +1,12 @@
+import type { ReactElement, ReactNode } from "react";
+import { Pressable, type ViewProps } from "react-native";
+
+export interface SheetButtonProps extends ViewProps {
+  onPress: () => void;
+  children: ReactNode;
+}
+
+/** A key or a line of the sheet. Its `className` gives the pressed look, with `active:`. */
+export function SheetButton({ onPress, ...viewProps }: SheetButtonProps): ReactElement {
+  return <Pressable role="button" onPress={() => onPress()} {...viewProps} />;
+}
