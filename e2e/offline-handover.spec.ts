@@ -29,6 +29,11 @@ function dropNextAnswer(server: ServerProcess, page: Page, pattern: string) {
   );
 }
 
+/** Cuts off one phone, while the server keeps working for the others. */
+function blockLedgerAndOpening(page: Page) {
+  return page.route(/\/(ledger|sessions)(\?|$)/, (route) => route.abort());
+}
+
 /** Aïcha leaves 12 baguettes, and Brice agrees and takes 900 FCFA. Neither can sign. */
 async function changeServiceOffline(page: Page) {
   await countOutgoing(page, [12]);
@@ -142,7 +147,7 @@ test("an offline opening that meets an open session becomes a witnessed handover
 }) => {
   const page = await openPhone(staff.brice);
   await pressButton(page, "Open session");
-  await page.route(/\/(ledger|sessions)(\?|$)/, (route) => route.abort());
+  await blockLedgerAndOpening(page);
   const outgoing = await shop.openSession(staff.aicha, { Baguette: 20 }, { minutesAgo: 60 });
   await enterQuantities(page, [12]);
   await getSheet(page).getByTestId("count-finish").click();
@@ -190,4 +195,76 @@ test("a dropped answer to either signature books the handover once", async ({
   await expectOnDuty(page, staff.brice);
   expect(await getLatestSession(shop)).toMatchObject({ sellerId: staff.brice.id, ordinal: 2 });
   expect((await shop.getSession(outgoing)).handovers).toHaveLength(1);
+});
+
+test("a dropped answer at closing time still shows the result", async ({
+  server,
+  shop,
+  staff,
+  openPhone,
+}) => {
+  await shop.openSession(staff.aicha, { Baguette: 20 });
+  const page = await openPhone(staff.aicha);
+  await dropNextAnswer(server, page, "**/end");
+
+  await countOutgoing(page, [12]);
+  await page.getByRole("radio", { name: "Closing time" }).click();
+  await signCount(page, staff.aicha);
+
+  await expect(page.getByTestId("result-expected")).toContainText("1,200");
+});
+
+test("draft takings outlive a handover that was completed on another phone", async ({
+  server,
+  shop,
+  staff,
+  openPhone,
+}) => {
+  const outgoing = await shop.openSession(staff.aicha, { Baguette: 20 });
+  const page = await openPhone(staff.brice);
+  await stopServer(server, page);
+  await pressButton(page, "Take over with a witness");
+  await enterQuantities(page, [12]);
+  await pressButton(page, "Start serving, sign later");
+  await recordTakings(page, { amount: 900 });
+
+  await server.start();
+  const incoming = await shop.handOver(outgoing, staff.brice, { Baguette: 12 });
+  await pressButton(page, /of your takings on this phone are not booked/);
+  await pressButton(page, "Add them to my latest session");
+
+  await expect.poll(() => shop.getSession(incoming)).toMatchObject({ totals: { collected: 900 } });
+});
+
+test("an offline opening that lacks a product asks for that line only", async ({
+  shop,
+  staff,
+  openPhone,
+}) => {
+  const page = await openPhone(staff.brice);
+  await pressButton(page, "Open session");
+  await blockLedgerAndOpening(page);
+  const session = await shop.openSession(
+    staff.aicha,
+    { Baguette: 20, Ficelle: 9 },
+    { minutesAgo: 60 },
+  );
+  await shop.endSession(session, { Baguette: 12, Ficelle: 4 }, { minutesAgo: 30 });
+  await enterQuantities(page, [12]);
+  await getSheet(page).getByTestId("count-finish").click();
+  await pressButton(page, "Open my session");
+  await recordTakings(page, { amount: 900 });
+
+  await page.unrouteAll();
+  await pressButton(page, /^Your opening count is missing some products/);
+  await enterQuantities(page, [4]);
+
+  await expectOnDuty(page, staff.brice);
+  await expect
+    .poll(() => getLatestSession(shop))
+    .toMatchObject({
+      lines: [{ incoming: 12 }, { incoming: 4 }],
+      disputes: [],
+      totals: { collected: 900 },
+    });
 });

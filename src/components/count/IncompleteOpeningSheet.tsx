@@ -9,7 +9,7 @@ import type { CountContext } from "@/hooks/count/useCountContext";
 import type { RefusedOpening } from "@/hooks/count/useRefusedOpening";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { closeHostedSheet } from "@/services/count/countNavigation";
-import { addCountLines } from "@/services/count/serviceChange";
+import { amendCount } from "@/services/count/serviceChange";
 
 import { MissingLinesSheet } from "./MissingLinesSheet";
 
@@ -29,7 +29,7 @@ export function IncompleteOpeningSheet({
   const { replaceOpening } = useOutboxActions();
 
   async function resendOpening(lines: QuantityLine[]): Promise<void> {
-    const body = { id: createId(), counts: addCountLines(opening, lines).counts };
+    const body = { id: createId(), counts: amendCount(opening, lines).counts };
     await queueWrite({
       section: context.timeline.ledger.section,
       recordedAt: opening.finishedAt,

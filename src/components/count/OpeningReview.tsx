@@ -12,7 +12,7 @@ import { useQueueDrafts } from "@/hooks/count/useQueueDrafts";
 import { useSheetDraft } from "@/hooks/count/useSheetDraft";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { closeHostedSheet } from "@/services/count/countNavigation";
-import { addCountLines, convertToUnbookedCount } from "@/services/count/serviceChange";
+import { amendCount, convertToUnbookedCount } from "@/services/count/serviceChange";
 import { useCountFlowStore } from "@/stores/countFlowStore";
 import type { DraftQuery, FinishedCount } from "@/stores/serviceChangeStore";
 
@@ -97,7 +97,7 @@ export function OpeningReview({
         context={context}
         count={count}
         productIds={missingIds}
-        onFinish={(lines) => setOpeningCount(addCountLines(count, lines))}
+        onFinish={(lines) => setOpeningCount(amendCount(count, lines))}
       />
     );
   }

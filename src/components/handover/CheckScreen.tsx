@@ -25,14 +25,19 @@ function CheckFlow({ context }: { context: OpenSessionContext }): ReactElement {
   const { account, change } = context;
   const { t } = useTranslation("handover");
   const [resumedCountId] = useState(change.incoming?.id);
+  const [isChangingSeller, setIsChangingSeller] = useState(false);
   const handoverTimeline = useMemo(() => getHandoverTimeline(context), [context]);
   if (!handoverTimeline) return <UnavailableScreen reason={t("check.unavailable")} />;
 
   const isOnOwnPhone = account.id !== change.outgoingSellerId;
   const sellerId = isOnOwnPhone && !change.incoming ? account.id : change.incomingSellerId;
-  const selectSeller = (incomingSellerId: string | null): void =>
-    void updateServiceChange(change, { ending: "handover", incomingSellerId, queries: [] });
-  if (!sellerId) return <SellerPicker change={change} onSelect={selectSeller} />;
+
+  function selectSeller(incomingSellerId: string | null): void {
+    void updateServiceChange(change, { ending: "handover", incomingSellerId });
+    setIsChangingSeller(false);
+  }
+  if (!sellerId || isChangingSeller)
+    return <SellerPicker change={change} onSelect={selectSeller} />;
 
   const stepProps = { context, handoverTimeline, sellerId };
   if (!change.incoming) {
@@ -45,6 +50,7 @@ function CheckFlow({ context }: { context: OpenSessionContext }): ReactElement {
       {...stepProps}
       count={change.incoming}
       isResumed={change.incoming.id === resumedCountId}
+      onChangeSeller={isOnOwnPhone ? undefined : () => setIsChangingSeller(true)}
     />
   );
 }

@@ -1,16 +1,22 @@
-import { previewIncomingCount } from "@fournil/domain";
+import { previewIncomingCount, type QuantityLine } from "@fournil/domain";
+import UserPen from "lucide-react-native/icons/user-pen";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { navigateBack, Screen } from "@/components/ui";
+import { IconButton, navigateBack, Screen } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { useMissingProducts } from "@/hooks/count/useMissingProducts";
 import { useSheetDraft } from "@/hooks/count/useSheetDraft";
-import { addCountLines, convertToUnbookedCount } from "@/services/count/serviceChange";
+import {
+  amendCount,
+  convertToUnbookedCount,
+  isIncomingBooked,
+} from "@/services/count/serviceChange";
 import { updateServiceChange, type FinishedCount } from "@/stores/serviceChangeStore";
 
 import { MissingLinesSheet } from "../count/MissingLinesSheet";
 import { IncomingReviewList } from "../count/review/IncomingReviewList";
+import { SplitOffer } from "../count/review/SplitOffer";
 import type { IncomingStepProps } from "./CheckSheet";
 import { FinishedAtNotice } from "./FinishedAtNotice";
 import { IncomingActions } from "./IncomingActions";
@@ -19,6 +25,8 @@ import { useReopenConfirmation } from "./useReopenConfirmation";
 interface IncomingReviewProps extends IncomingStepProps {
   count: FinishedCount;
   isResumed: boolean;
+  /** For a seller who picked the wrong name. */
+  onChangeSeller?: () => void;
 }
 
 export function IncomingReview({
@@ -27,6 +35,7 @@ export function IncomingReview({
   sellerId,
   count,
   isResumed,
+  onChangeSeller,
 }: IncomingReviewProps): ReactElement {
   const { change } = context;
   const { t } = useTranslation("handover");
@@ -47,8 +56,14 @@ export function IncomingReview({
     isResumed,
     onReopen: reopenCheck,
   });
+  // After a lost answer the count is booked, and signing again must repeat it exactly.
+  const isBooked = isIncomingBooked(context.timeline, change);
   // A seller with takings has been selling from the shelf, so it can no longer be checked.
-  const reopenCount = change.payments.length === 0 ? requestReopen : undefined;
+  const reopenCount = isBooked || change.payments.length > 0 ? undefined : requestReopen;
+
+  function saveLines(lines: QuantityLine[]): void {
+    void updateServiceChange(change, { incoming: amendCount(count, lines) });
+  }
 
   if (missingIds.length > 0) {
     return (
@@ -56,9 +71,7 @@ export function IncomingReview({
         context={context}
         count={count}
         productIds={missingIds}
-        onFinish={(lines) =>
-          void updateServiceChange(change, { incoming: addCountLines(count, lines) })
-        }
+        onFinish={saveLines}
       />
     );
   }
@@ -67,7 +80,18 @@ export function IncomingReview({
     <Screen
       title={t("check.reviewTitle")}
       subtitle={t("check.subtitle", { name })}
-      onBack={isResumed ? navigateBack : reopenCheck}
+      onBack={isResumed || isBooked ? navigateBack : reopenCheck}
+      right={
+        onChangeSeller &&
+        !isBooked && (
+          <IconButton
+            icon={UserPen}
+            label={t("check.changeSeller", { name })}
+            onPress={onChangeSeller}
+            className="-mx-2"
+          />
+        )
+      }
       scroll={false}
       footer={
         <IncomingActions
@@ -86,6 +110,9 @@ export function IncomingReview({
           isResumed && (
             <FinishedAtNotice count={count} countedBy={sellerId} onReopen={reopenCount} />
           )
+        }
+        renderActions={(difference) =>
+          !isBooked && <SplitOffer difference={difference} onAccept={(line) => saveLines([line])} />
         }
         onPressLine={reopenCount}
       />

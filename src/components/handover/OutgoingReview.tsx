@@ -7,7 +7,7 @@ import { isSelling, type OpenSessionContext } from "@/hooks/count/useCountContex
 import { useMissingProducts } from "@/hooks/count/useMissingProducts";
 import { useNoteFormatters } from "@/hooks/count/useNoteFormatters";
 import { describeExcess } from "@/services/count/lineNotes";
-import { addCountLines, convertToUnbookedCount, isTakeOver } from "@/services/count/serviceChange";
+import { amendCount, convertToUnbookedCount, isTakeOver } from "@/services/count/serviceChange";
 import { updateServiceChange, type OutgoingCount } from "@/stores/serviceChangeStore";
 
 import { MissingLinesSheet } from "../count/MissingLinesSheet";
@@ -40,8 +40,8 @@ export function OutgoingReview(props: OutgoingReviewProps): ReactElement {
   function addMissingLines(lines: QuantityLine[]): void {
     const { incoming } = change;
     void updateServiceChange(change, {
-      outgoing: addCountLines(count, lines),
-      incoming: incoming && isTakeOver(change) ? addCountLines(incoming, lines) : incoming,
+      outgoing: amendCount(count, lines),
+      incoming: incoming && isTakeOver(change) ? amendCount(incoming, lines) : incoming,
     });
   }
 

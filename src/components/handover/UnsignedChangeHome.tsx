@@ -10,6 +10,7 @@ import { useIsOnline, useShop } from "@/hooks/api";
 import { getOutgoingPath, hasOpenSession, useCountContext } from "@/hooks/count/useCountContext";
 import { useUnsignedChange } from "@/hooks/count/useUnsignedChange";
 import { useFormat } from "@/hooks/useFormat";
+import { startHandoverCheck } from "@/services/count/countNavigation";
 import { findSignedHandover } from "@/services/count/serviceChange";
 
 import { LiveBadge } from "../offline/LiveBadge";
@@ -27,7 +28,10 @@ export function UnsignedChangeHome(): ReactElement | null {
 
   const { timeline, change } = context;
   const { incomingSellerName: name, payments, startedAt } = unsignedChange;
-  const isOutgoingSigned = findSignedHandover(timeline, change) !== undefined;
+  const outgoingName = getStaffName(change.outgoingSellerId);
+  const signature = findSignedHandover(timeline, change)
+    ? { label: t("unsigned.signNow", { name }), path: "/seller/check" }
+    : { label: t("unsigned.signFirst", { name: outgoingName }), path: getOutgoingPath(context) };
 
   return (
     <Screen
@@ -55,19 +59,16 @@ export function UnsignedChangeHome(): ReactElement | null {
       <Notice tone="warning" lead={t("unsigned.lead")}>
         {isOnline ? t("unsigned.online") : t("unsigned.offline")}
       </Notice>
-      <Button
-        label={
-          isOutgoingSigned
-            ? t("unsigned.signNow", { name })
-            : t("unsigned.signFirst", { name: getStaffName(change.outgoingSellerId) })
-        }
-        icon={PenLine}
-        variant="dark"
-        disabled={!isOnline}
-        onPress={() =>
-          router.navigate(isOutgoingSigned ? "/seller/check" : getOutgoingPath(context))
-        }
-      />
+      {isOnline ? (
+        <Button
+          label={signature.label}
+          icon={PenLine}
+          variant="dark"
+          onPress={() => router.navigate(signature.path)}
+        />
+      ) : (
+        <Button label={t("unsigned.seeCount")} variant="outline" onPress={startHandoverCheck} />
+      )}
       {!isOnline && (
         <Notice tone="neutral" icon={NotebookPen}>
           {t("unsigned.secondChange")}

@@ -74,6 +74,7 @@ export const handover = {
   check: {
     title: "Check {{name}}’s count",
     subtitle: "Step 4 of 4 · you are {{name}}",
+    changeSeller: "I am not {{name}}",
     reviewTitle: "Sign for the shelf",
     unavailable: "No handover is waiting",
   },
@@ -100,6 +101,7 @@ export const handover = {
     offline: "Keep serving, and sign when the shop server is back. Do not sign out until then.",
     online: "Sign it now. It is booked at the time of the counts.",
     signFirst: "{{name}} signs first",
+    seeCount: "See my count",
     signNow: "{{name}} signs now",
     secondChange:
       "Another change of service before the server is back? Count it on the paper sheet, and give that to the administrator.",

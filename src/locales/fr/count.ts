@@ -36,7 +36,7 @@ export const count: Translation<typeof english> = {
     recountDelivered_other: "{{count}} livrés : recomptez",
     recountReturned_one: "{{count}} repris : recomptez",
     recountReturned_other: "{{count}} repris : recomptez",
-    aboveOwnStock: "vous n’en aviez que {{qty}}",
+    aboveOwnStock: "vous n’en aviez que {{qty}}",
     noOwnStock: "vous n’en aviez pas",
     aboveStock: "seulement {{qty}} en stock",
     leaveOut_one: "{{count}} livré : ne le comptez pas",
@@ -44,8 +44,8 @@ export const count: Translation<typeof english> = {
     includesDeliveries: "livraison de {{qty}} comprise ?",
     split: "{{shelfQty}} en rayon + {{deliveredQty}} livré(s) ?",
     acceptSplit: "Compter {{qty}}",
-    fewer: "{{qty}} de moins, soit {{amount}}",
-    more: "{{qty}} de plus, soit {{amount}}",
+    fewer: "{{qty}} de moins, soit {{amount}}",
+    more: "{{qty}} de plus, soit {{amount}}",
   },
   search: {
     open: "Trouver un produit",
@@ -96,7 +96,7 @@ export const count: Translation<typeof english> = {
   review: {
     matches: "Votre inventaire correspond au précédent.",
     differences: "Écarts",
-    difference: "{{name}} en a laissé {{expectedQty}} : {{difference}}",
+    difference: "{{name}} en a laissé {{expectedQty}} ({{difference}})",
     recount: "Recompter",
     confirm: "Confirmer {{qty}}",
     confirmed: "Confirmé",

@@ -80,6 +80,7 @@ export const handover: Translation<typeof english> = {
   check: {
     title: "Vérifiez après {{name}}",
     subtitle: "Étape 4/4 · vous êtes {{name}}",
+    changeSeller: "Je ne suis pas {{name}}",
     reviewTitle: "Signez pour le rayon",
     unavailable: "Aucune passation en attente",
   },
@@ -99,7 +100,7 @@ export const handover: Translation<typeof english> = {
   },
   unsigned: {
     greeting: "Bonjour, {{name}}",
-    subtitle: "{{section}} · en service depuis {{time}}",
+    subtitle: "{{section}} · depuis {{time}}",
     takings: "Déjà versé",
     takingsCaption: "{{currency}} · gardé sur ce téléphone",
     lead: "La passation n’est pas encore signée.",
@@ -107,6 +108,7 @@ export const handover: Translation<typeof english> = {
       "Continuez à servir, et signez au retour du serveur. Ne vous déconnectez pas d’ici là.",
     online: "Signez-la maintenant. Elle sera datée de l’heure des inventaires.",
     signFirst: "{{name}} signe d’abord",
+    seeCount: "Voir mon inventaire",
     signNow: "{{name}} signe maintenant",
     secondChange:
       "Une autre passation avant le retour du serveur ? Faites-la sur la fiche papier, et remettez celle-ci à l’administrateur.",

@@ -1,5 +1,6 @@
 import {
   findWaitingHandover,
+  indexBy,
   type Handover,
   type Payment,
   type QuantityLine,
@@ -73,12 +74,13 @@ export function createFinishedCount(
   return { id: createId(), counts, finishedAt };
 }
 
-/** Adds lines that `count` lacked. It keeps `finishedAt`, so no movement changes hands. */
-export function addCountLines<Count extends FinishedCount>(
+/** Adds or replaces `lines`. It keeps `finishedAt`, so no movement changes session. */
+export function amendCount<Count extends FinishedCount>(
   count: Count,
   lines: QuantityLine[],
 ): Count {
-  return { ...count, counts: [...count.counts, ...lines] };
+  const linesByProduct = indexBy([...count.counts, ...lines], (line) => line.productId);
+  return { ...count, counts: [...linesByProduct.values()] };
 }
 
 export function convertToUnbookedCount({ id, counts, finishedAt }: FinishedCount): UnbookedCount {

@@ -64,7 +64,8 @@ export const LineRow = memo(function LineRow({
   const { draft } = sheet;
   const isActive = useDraftValue(draft, () => draft.state.cursorId === product.id);
   const sellableQty = useLineValue(draft, product.id, () => {
-    const canSell = allowsSales && !isActive && getMovedQty(sheet, product.id) === 0;
+    const isBeingTyped = isActive && draft.isEditing;
+    const canSell = allowsSales && !isBeingTyped && getMovedQty(sheet, product.id) === 0;
     return canSell ? (getLineQty(sheet, product.id) ?? 0) : 0;
   });
   const figureWidth = FIGURE_WIDTHS[sellableQty > MAX_SHORT_QTY ? "long" : "short"] * fontScale;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, joinClasses, ProgressBar, Text } from "@/components/ui";
-import { useDraftValue } from "@/hooks/count/useDraftValue";
+import { useCursorLineValue, useDraftValue } from "@/hooks/count/useDraftValue";
 import type { Sheet } from "@/services/count/sheet";
 
 interface SheetProgressProps {
@@ -17,16 +17,18 @@ function CountedLines({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation("count");
   const count = useDraftValue(sheet.draft, () => sheet.countedIds.size);
   const total = useDraftValue(sheet.draft, () => sheet.countedIds.size + sheet.pendingIds.size);
-
-  if (sheet.allowsBlankLines) {
-    return (
-      <Text variant="label" weight="semibold" tone="muted">
-        {t("sheet.enteredLines", { count })}
-      </Text>
-    );
-  }
   const label = t("sheet.progress", { counted: String(count), total: String(total) });
   return <ProgressBar value={count} max={total} label={label} />;
+}
+
+function EnteredLines({ sheet }: { sheet: Sheet }): ReactElement {
+  const { t } = useTranslation("count");
+  const count = useCursorLineValue(sheet.draft, () => sheet.countedIds.size);
+  return (
+    <Text variant="label" weight="semibold" tone="muted">
+      {t("sheet.enteredLines", { count })}
+    </Text>
+  );
 }
 
 export const SheetProgress = memo(function SheetProgress({
@@ -42,7 +44,7 @@ export const SheetProgress = memo(function SheetProgress({
       )}
     >
       <View className="flex-1">
-        <CountedLines sheet={sheet} />
+        {sheet.allowsBlankLines ? <EnteredLines sheet={sheet} /> : <CountedLines sheet={sheet} />}
       </View>
       <Button
         label={finishLabel}
