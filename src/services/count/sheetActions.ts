@@ -19,8 +19,7 @@ import {
 export type SheetOutcome = "moved" | "incomplete" | "invalid" | "finished";
 
 function writeEntry(sheet: Sheet, productId: string, entry: Entry | null): void {
-  sheet.draft.setEntry(productId, entry);
-  updateProgress(sheet, productId);
+  sheet.draft.setEntry(productId, entry, () => updateProgress(sheet, productId));
 }
 
 /** Keeps the cursor of a started draft, and otherwise puts it on the first line to count. */

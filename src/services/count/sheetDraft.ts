@@ -67,9 +67,11 @@ export class SheetDraft {
     return this.entries.get(productId) ?? null;
   }
 
-  setEntry(productId: string, entry: Entry | null): void {
+  /** `updateDerivedState` runs after the change and before any listener. */
+  setEntry(productId: string, entry: Entry | null, updateDerivedState?: () => void): void {
     if (entry) this.entries.set(productId, entry);
     else this.entries.delete(productId);
+    updateDerivedState?.();
     this.persistValue(productId, entry);
     notifyListeners(this.listenersByProduct.get(productId));
     if (productId === this.state.cursorId) notifyListeners(this.cursorLineListeners);

@@ -165,6 +165,14 @@ describe("a digit", () => {
     expect(setItem.mock.calls.map(([key]) => key)).toEqual(["draft.loaf"]);
   });
 
+  it("updates the progress before it notifies", () => {
+    const sheet = typeKeys(openSheet(), "1>");
+    const listener = vi.fn(() => sheet.countedIds.size);
+    sheet.draft.subscribeToCursorLine(listener);
+    typeKeys(sheet, "2");
+    expect(listener).toHaveLastReturnedWith(2);
+  });
+
   it("notifies no other line", () => {
     const sheet = typeKeys(openSheet(), "1>");
     const listener = vi.fn();
