@@ -7,33 +7,41 @@ import {
   type Account,
 } from "@fournil/domain";
 import { hash, verify } from "@node-rs/argon2";
-import { and, eq, type SQL } from "drizzle-orm";
+import { and, eq, or, sql } from "drizzle-orm";
 import type { AuditChange } from "../audit/entries";
 import type { Database, Transaction } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { recordChange } from "../db/record-change";
 import { users } from "../db/schema";
 import type { Caller, Origin } from "../http/add-route";
 import { accountColumns } from "../users/queries";
+
+type UserKey = { id: string } | { username: string };
 
 /** Salted Argon2id with the library's defaults, which are OWASP's: 19 MiB and 2 passes. */
 export function hashPin(pin: string): Promise<string> {
   return hash(pin);
 }
 
+/** The row lock makes concurrent attempts take turns, so none gets past the counter. */
+const selectUserForUpdate = definePreparedQuery("select_user_for_update", (database) => {
+  const { id, username, pinHash, failedAttempts, lockedUntil } = users;
+  const hasKey = or(eq(id, sql.placeholder("id")), eq(username, sql.placeholder("username")));
+  return database
+    .select({ account: accountColumns, pinHash, failedAttempts, lockedUntil })
+    .from(users)
+    .where(and(hasKey, eq(users.active, true)))
+    .for("no key update");
+});
+
 /** Returns the refusal instead of throwing it, because a wrong attempt must be committed. */
 async function attemptPin(
   transaction: Transaction,
-  userFilter: SQL,
+  userKey: UserKey,
   pin: string,
   origin: Origin,
 ): Promise<Account | DomainError> {
-  const { pinHash, failedAttempts, lockedUntil } = users;
-  // The row lock makes concurrent attempts take turns, so none gets past the counter.
-  const [user] = await transaction
-    .select({ account: accountColumns, pinHash, failedAttempts, lockedUntil })
-    .from(users)
-    .where(and(userFilter, eq(users.active, true)))
-    .for("no key update");
+  const [user] = await selectUserForUpdate(transaction, { id: null, username: null, ...userKey });
   if (!user) {
     // Hashing keeps an unknown username as slow as a wrong PIN.
     await hashPin(pin);
@@ -44,6 +52,7 @@ async function attemptPin(
     return createPinError(null);
   }
 
+  const userFilter = eq(users.id, user.account.id);
   const activeLockEnd = getActiveLockEnd(user, origin.now);
   if (activeLockEnd) return createPinError(activeLockEnd);
   if (await verify(user.pinHash, pin)) {
@@ -69,13 +78,13 @@ async function attemptPin(
 /** Checks a PIN against the one counter of attempts that every PIN prompt shares. */
 export async function verifyPin(
   database: Database,
-  user: { id: string } | { username: string },
+  user: UserKey,
   pin: string,
   origin: Origin,
 ): Promise<Account> {
-  const userFilter = "id" in user ? eq(users.id, user.id) : eq(users.username, user.username);
+  const userKey = "id" in user ? { id: user.id } : user;
   const result = await database.transaction((transaction) =>
-    attemptPin(transaction, userFilter, pin, origin),
+    attemptPin(transaction, userKey, pin, origin),
   );
   if (result instanceof DomainError) throw result;
   return result;

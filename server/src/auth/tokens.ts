@@ -6,21 +6,21 @@ import {
   type SignInResponse,
 } from "@fournil/domain";
 import { and, eq, gt, lte, ne, sql } from "drizzle-orm";
-import type { Database, Queryable } from "../db/connection";
+import type { Queryable } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { tokens, users } from "../db/schema";
 import { accountColumns } from "../users/queries";
 
 const TOKEN_LIFETIME_MS = 14 * MILLISECONDS_PER_DAY;
 
 export type Credentials = { actor: Account; tokenHash: string; expiresAt: string };
-export type TokenVerifier = (token: string, now: string) => Promise<Credentials | null>;
 
 function hashToken(token: string): string {
   return createHash("sha256").update(token).digest("base64");
 }
 
-export function createTokenVerifier(database: Database): TokenVerifier {
-  const query = database
+const selectCredentials = definePreparedQuery("select_credentials", (database) =>
+  database
     .select({ actor: accountColumns, tokenHash: tokens.tokenHash, expiresAt: tokens.expiresAt })
     .from(tokens)
     .innerJoin(users, and(eq(users.id, tokens.userId), eq(users.active, true)))
@@ -29,13 +29,27 @@ export function createTokenVerifier(database: Database): TokenVerifier {
         eq(tokens.tokenHash, sql.placeholder("tokenHash")),
         gt(tokens.expiresAt, sql.placeholder("now")),
       ),
-    )
-    .prepare("verify_token");
-  return async (token, now) => {
-    const [credentials] = await query.execute({ tokenHash: hashToken(token), now });
-    return credentials ?? null;
-  };
+    ),
+);
+
+export async function verifyToken(
+  database: Queryable,
+  token: string,
+  now: string,
+): Promise<Credentials | null> {
+  const [credentials] = await selectCredentials(database, { tokenHash: hashToken(token), now });
+  return credentials ?? null;
 }
+
+const insertToken = definePreparedQuery("insert_token", (database) =>
+  database
+    .insert(tokens)
+    .values({
+      tokenHash: sql.placeholder("tokenHash"),
+      userId: sql.placeholder("userId"),
+      expiresAt: sql.placeholder("expiresAt"),
+    }),
+);
 
 export async function issueToken(
   database: Queryable,
@@ -44,7 +58,7 @@ export async function issueToken(
 ): Promise<SignInResponse> {
   const token = randomBytes(32).toString("base64url");
   const expiresAt = addMilliseconds(now, TOKEN_LIFETIME_MS);
-  await database.insert(tokens).values({ tokenHash: hashToken(token), userId: user.id, expiresAt });
+  await insertToken(database, { tokenHash: hashToken(token), userId: user.id, expiresAt });
   return { token, role: user.role, user };
 }
 

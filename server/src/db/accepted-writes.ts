@@ -1,7 +1,8 @@
 import { createHash } from "node:crypto";
 import { compareStrings, DomainError } from "@fournil/domain";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import type { Transaction } from "./connection";
+import { definePreparedQuery } from "./prepared";
 import { acceptedWrites } from "./schema";
 
 const FIELDS_OUTSIDE_CONTENT = ["pin", "adminPin", "deviceId", "seq", "recordedAt", "sentAt"];
@@ -9,6 +10,17 @@ const FIELDS_OUTSIDE_CONTENT = ["pin", "adminPin", "deviceId", "seq", "recordedA
 export type IdentifiedRequest = { routeName: string; params?: object; body: { id: string } };
 
 export type WriteClaim = { isRepeat: boolean; occurredAt: string };
+
+const insertClaim = definePreparedQuery("insert_claim", (database) =>
+  database
+    .insert(acceptedWrites)
+    .values({
+      id: sql.placeholder("id"),
+      contentHash: sql.placeholder("contentHash"),
+      occurredAt: sql.placeholder("occurredAt"),
+    })
+    .onConflictDoNothing(),
+);
 
 function hashContent({ routeName, params, body }: IdentifiedRequest): string {
   const content = Object.entries(body)
@@ -30,10 +42,7 @@ export async function claimWrite(
 ): Promise<WriteClaim> {
   const { id } = request.body;
   const contentHash = hashContent(request);
-  const { rowCount } = await transaction
-    .insert(acceptedWrites)
-    .values({ id, contentHash, occurredAt })
-    .onConflictDoNothing();
+  const { rowCount } = await insertClaim(transaction, { id, contentHash, occurredAt });
   if (rowCount === 1) return { isRepeat: false, occurredAt };
 
   const [accepted] = await transaction

@@ -1,35 +1,56 @@
-import { getTableColumns, getTableName, sql, type SQL } from "drizzle-orm";
+import { getTableColumns, getTableName } from "drizzle-orm";
 import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Queryable } from "./connection";
+import { executePrepared } from "./prepared";
 
 type Row<Table extends PgTable> = Required<Table["$inferInsert"]>;
 
-function listWritableColumns(table: PgTable): [key: string, column: PgColumn][] {
-  return Object.entries(getTableColumns(table)).filter(([, column]) => !column.generatedIdentity);
+export type BulkWrite = { table: PgTable; rows: object[]; replacesExisting: boolean };
+
+export function buildInsert<Table extends PgTable>(table: Table, rows: Row<Table>[]): BulkWrite {
+  return { table, rows, replacesExisting: false };
+}
+
+/** A row replaces the one that has its primary key. */
+export function buildUpsert<Table extends PgTable>(table: Table, rows: Row<Table>[]): BulkWrite {
+  return { table, rows, replacesExisting: true };
+}
+
+function renderConflictClause(columns: PgColumn[]): string {
+  const key = columns.filter((column) => column.primary).map(({ name }) => `"${name}"`);
+  const updates = columns
+    .filter((column) => !column.primary)
+    .map(({ name }) => `"${name}" = excluded."${name}"`);
+  return `on conflict (${key.join()}) do update set ${updates.join()}`;
 }
 
 /**
- * Inserts `rows` from one JSON parameter. Drizzle's `values()` binds each cell, which costs more
+ * Reads the rows from one JSON parameter. Drizzle's `values()` binds each cell, which costs more
  * than the insert itself at a hundred rows and overflows the protocol's limit at some thousands.
- * Returns no statement when there are no rows.
  */
-export function buildInsert<Table extends PgTable>(table: Table, rows: Row<Table>[]): SQL[] {
-  if (rows.length === 0) return [];
-  const columns = listWritableColumns(table);
-  const names = columns.map(([, column]) => `"${column.name}"`).join(", ");
-  const fields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`).join(", ");
-  const target = sql.raw(`"${getTableName(table)}" (${names})`);
-  const source = sql`json_to_recordset(${JSON.stringify(rows)}) as source(${sql.raw(fields)})`;
-  return [sql`insert into ${target} select * from ${source}`];
+function renderWrite({ table, replacesExisting }: BulkWrite, parameterNumber: number): string {
+  const columns = Object.entries(getTableColumns(table)).filter(
+    ([, column]) => !column.generatedIdentity,
+  );
+  const names = columns.map(([, column]) => `"${column.name}"`);
+  const fields = columns.map(([key, column]) => `"${key}" ${column.getSQLType()}`);
+  return `insert into "${getTableName(table)}" (${names.join()})
+    select * from json_to_recordset($${parameterNumber}) as source(${fields.join()})
+    ${replacesExisting ? renderConflictClause(columns.map(([, column]) => column)) : ""}`;
 }
 
-/** As `buildInsert`, but a row replaces the one that has its primary key. */
-export function buildUpsert<Table extends PgTable>(table: Table, rows: Row<Table>[]): SQL[] {
-  return buildInsert(table, rows).map((insert) => {
-    const columns = listWritableColumns(table).map(([, column]) => column);
-    const key = columns.filter((column) => column.primary).map(({ name }) => `"${name}"`);
-    const updates = columns
-      .filter((column) => !column.primary)
-      .map(({ name }) => `"${name}" = excluded."${name}"`);
-    return sql`${insert} ${sql.raw(`on conflict (${key.join(", ")}) do update set ${updates.join(", ")}`)}`;
-  });
+/** Runs `allWrites` and then `finalQuery` as one statement, which saves a round trip for each. */
+export async function executeBulkWrites(
+  database: Queryable,
+  allWrites: BulkWrite[],
+  finalQuery: { text: string; values: unknown[] } = { text: "select", values: [] },
+): Promise<void> {
+  const writes = allWrites.filter((write) => write.rows.length > 0);
+  if (writes.length === 0) return;
+  const firstNumber = finalQuery.values.length + 1;
+  const clauses = writes.map(
+    (write, index) => `write_${index} as (${renderWrite(write, firstNumber + index)})`,
+  );
+  const values = [...finalQuery.values, ...writes.map((write) => JSON.stringify(write.rows))];
+  await executePrepared(database, `with ${clauses.join()} ${finalQuery.text}`, values);
 }

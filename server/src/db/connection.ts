@@ -1,10 +1,20 @@
 import { drizzle, type NodePgDatabase } from "drizzle-orm/node-postgres";
+import type { PgTransactionConfig } from "drizzle-orm/pg-core";
 import pg from "pg";
 
 const CONNECTION_TIMEOUT_MS = 8_000;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
-export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
+type QueryBuilder = Omit<NodePgDatabase, "transaction">;
+
+/** A pooled connection, inside a transaction. */
+export type Transaction = QueryBuilder & { $client: pg.PoolClient };
+export type Database = QueryBuilder & {
+  $client: pg.Pool;
+  transaction: <T>(
+    run: (transaction: Transaction) => Promise<T>,
+    config?: PgTransactionConfig,
+  ) => Promise<T>;
+};
 export type Queryable = Database | Transaction;
 
 export function connectDatabase(databaseUrl: string): Database {
@@ -18,12 +28,17 @@ export function connectDatabase(databaseUrl: string): Database {
   pool.on("error", () => undefined);
   pool.on("connect", (client) => client.on("error", () => undefined));
 
+  // One Drizzle instance for each connection, which its prepared queries are bound to.
+  const connections = new WeakMap<pg.PoolClient, NodePgDatabase & Transaction>();
+
   // Drizzle's own method never releases a pooled client whose BEGIN fails, so each restart of
   // PostgreSQL could shrink the pool until no request got a connection.
   const transaction: Database["transaction"] = async (run, config) => {
     const client = await pool.connect();
+    const connection = connections.get(client) ?? drizzle(client);
+    connections.set(client, connection);
     try {
-      return await drizzle(client).transaction(run, config);
+      return await connection.transaction(() => run(connection), config);
     } finally {
       client.release();
     }

@@ -1,22 +1,27 @@
 import { randomUUID } from "node:crypto";
 import { addMilliseconds, getLaterTimestamp, type Section } from "@fournil/domain";
-import { inArray } from "drizzle-orm";
+import { sql } from "drizzle-orm";
 import type { Transaction } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { sections } from "../db/schema";
 
 export type SectionState = typeof sections.$inferSelect;
+
+const selectSectionsForUpdate = definePreparedQuery("select_sections_for_update", (database) =>
+  database
+    .select()
+    .from(sections)
+    .where(sql`${sections.id} = any(${sql.placeholder("ids")})`)
+    .orderBy(sections.id)
+    .for("update"),
+);
 
 /** Locks in a fixed order, so that two transactions never wait for each other. */
 export function lockSections(
   transaction: Transaction,
   ids: readonly Section[],
 ): Promise<SectionState[]> {
-  return transaction
-    .select()
-    .from(sections)
-    .where(inArray(sections.id, ids))
-    .orderBy(sections.id)
-    .for("update");
+  return selectSectionsForUpdate(transaction, { ids });
 }
 
 /** The time of a write under `locks`: `now`, or later so that no two writes share an instant. */

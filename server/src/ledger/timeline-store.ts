@@ -6,8 +6,9 @@ import {
   type SessionRecord,
   type Timeline,
 } from "@fournil/domain";
-import { eq } from "drizzle-orm";
+import { eq, sql } from "drizzle-orm";
 import { readSnapshot, type Database, type Queryable, type Transaction } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { sections } from "../db/schema";
 import { findOrdinalAt, loadLedger } from "./load";
 
@@ -40,11 +41,15 @@ function coversScope(
   return oldestSpan !== undefined && oldestSpan.session.openedAt <= from;
 }
 
-async function getRevision(database: Queryable, section: Section): Promise<string> {
-  const [row] = await database
+const selectRevision = definePreparedQuery("select_revision", (database) =>
+  database
     .select({ revision: sections.revision })
     .from(sections)
-    .where(eq(sections.id, section));
+    .where(eq(sections.id, sql.placeholder("section"))),
+);
+
+async function getRevision(database: Queryable, section: Section): Promise<string> {
+  const [row] = await selectRevision(database, { section });
   return requireFound(row, `Section ${section}`).revision;
 }
 

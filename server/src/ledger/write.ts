@@ -18,7 +18,7 @@ import { recordChange } from "../db/record-change";
 import { devices, sections } from "../db/schema";
 import type { Caller } from "../http/add-route";
 import { createRevision, getWriteTime, lockSections } from "./section-lock";
-import { buildFigureStatements, buildRecordStatements } from "./statements";
+import { buildFigureWrites, buildRecordWrites } from "./rows";
 import { getScopeAround, type TimelineScope, type TimelineStore } from "./timeline-store";
 
 export type LedgerRequest = Caller & {
@@ -81,11 +81,11 @@ export async function applyLedgerWrite(
   const result = executeCommand(before, await write.createCommand(transaction), context);
   const nextState = createRevision(section, now);
   await recordChange(transaction, context, {
-    statements: [
-      ...buildRecordStatements(result.changes),
-      ...buildFigureStatements(before, result.timeline),
-      ...buildUpsert(sections, [nextState]),
-      ...buildUpsert(devices, deviceId ? [{ id: deviceId, lastSeenAt: now }] : []),
+    writes: [
+      ...buildRecordWrites(result.changes),
+      ...buildFigureWrites(before, result.timeline),
+      buildUpsert(sections, [nextState]),
+      buildUpsert(devices, deviceId ? [{ id: deviceId, lastSeenAt: now }] : []),
     ],
     audit: [write.describe(before, result.timeline, context)],
     events: listChangeEvents(result),

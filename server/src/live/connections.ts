@@ -5,9 +5,9 @@ import {
   type LiveServerMessage,
 } from "@fournil/domain";
 import type { WebSocket } from "ws";
-import { createTokenVerifier, type Credentials, type TokenVerifier } from "../auth/tokens";
+import { verifyToken, type Credentials } from "../auth/tokens";
 import type { ServerClock } from "../clock";
-import { buildUpsert } from "../db/bulk-write";
+import { buildUpsert, executeBulkWrites } from "../db/bulk-write";
 import type { Database } from "../db/connection";
 import { devices } from "../db/schema";
 
@@ -25,16 +25,14 @@ export class LiveConnections {
   readonly #unsavedLastSeen = new Map<string, string>();
   readonly #database: Database;
   readonly #clock: ServerClock;
-  readonly #verifyToken: TokenVerifier;
 
   constructor(database: Database, clock: ServerClock) {
     this.#database = database;
     this.#clock = clock;
-    this.#verifyToken = createTokenVerifier(database);
   }
 
   async authenticate(socket: WebSocket, token: string, deviceId: string): Promise<void> {
-    const credentials = await this.#verifyToken(token, this.#clock.getTime());
+    const credentials = await verifyToken(this.#database, token, this.#clock.getTime());
     if (!credentials) return this.#close(socket, LIVE_UNAUTHENTICATED_CODE);
     if (socket.readyState !== socket.OPEN) return;
     this.#connections.set(socket, { token, deviceId, credentials });
@@ -55,13 +53,17 @@ export class LiveConnections {
   async saveLastSeen(): Promise<void> {
     const rows = [...this.#unsavedLastSeen].map(([id, lastSeenAt]) => ({ id, lastSeenAt }));
     this.#unsavedLastSeen.clear();
-    for (const statement of buildUpsert(devices, rows)) await this.#database.execute(statement);
+    await executeBulkWrites(this.#database, [buildUpsert(devices, rows)]);
   }
 
   /** Closes the connections whose token was revoked, and updates the role of the others. */
   async refreshCredentials(): Promise<void> {
     for (const [socket, connection] of this.#connections) {
-      const credentials = await this.#verifyToken(connection.token, this.#clock.getTime());
+      const credentials = await verifyToken(
+        this.#database,
+        connection.token,
+        this.#clock.getTime(),
+      );
       if (credentials) connection.credentials = credentials;
       else this.#close(socket, LIVE_UNAUTHENTICATED_CODE);
     }

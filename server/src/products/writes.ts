@@ -16,7 +16,7 @@ import { eq, sql } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { AuditChange } from "../audit/entries";
 import { claimWrite } from "../db/accepted-writes";
-import { buildInsert, buildUpsert } from "../db/bulk-write";
+import { buildInsert, buildUpsert, executeBulkWrites } from "../db/bulk-write";
 import type { Database, Transaction } from "../db/connection";
 import { recordChange } from "../db/record-change";
 import { priceChanges, products, sections } from "../db/schema";
@@ -55,14 +55,11 @@ export function editCatalogue(
       now,
     });
     if (audit.length === 0) return audit;
-    const statements = buildUpsert(
-      sections,
-      SECTIONS.map((section) => createRevision(section, now)),
-    );
+    const revisions = SECTIONS.map((section) => createRevision(section, now));
     await recordChange(
       transaction,
       { ...caller, now },
-      { statements, audit, events: [{ topic: "products" }] },
+      { writes: [buildUpsert(sections, revisions)], audit, events: [{ topic: "products" }] },
     );
     return audit;
   });
@@ -79,7 +76,7 @@ export async function insertProducts(
     shelfIndex: firstIndex + index,
     createdAt: context.now,
   }));
-  for (const statement of buildInsert(products, rows)) await context.transaction.execute(statement);
+  await executeBulkWrites(context.transaction, [buildInsert(products, rows)]);
   return newProducts.map((product) => ({
     action: "product_created",
     entityId: product.id,

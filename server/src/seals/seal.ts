@@ -2,6 +2,7 @@ import { createHash } from "node:crypto";
 import { requireFound } from "@fournil/domain";
 import { desc } from "drizzle-orm";
 import type { Queryable, Transaction } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { sessionSeals } from "../db/schema";
 import { readSealedContent } from "./content";
 
@@ -19,12 +20,12 @@ export function getNextChainIndex(previous: SealRecord | undefined): number {
   return (previous?.chainIndex ?? 0) + 1;
 }
 
+const selectNewestSeal = definePreparedQuery("select_newest_seal", (database) =>
+  database.select().from(sessionSeals).orderBy(desc(sessionSeals.chainIndex)).limit(1),
+);
+
 export async function findNewestSeal(database: Queryable): Promise<SealRecord | undefined> {
-  const [newest] = await database
-    .select()
-    .from(sessionSeals)
-    .orderBy(desc(sessionSeals.chainIndex))
-    .limit(1);
+  const [newest] = await selectNewestSeal(database);
   return newest;
 }
 

@@ -1,13 +1,16 @@
 import { requireFound, type Settings } from "@fournil/domain";
 import { sql } from "drizzle-orm";
 import type { Queryable } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { serverIdentity, settings } from "../db/schema";
 
-export async function getSettings(database: Queryable): Promise<Settings> {
+const selectSettings = definePreparedQuery("select_settings", (database) => {
   const { businessName, currency, timeZone, pinLength } = settings;
-  const [row] = await database
-    .select({ businessName, currency, timeZone, pinLength })
-    .from(settings);
+  return database.select({ businessName, currency, timeZone, pinLength }).from(settings);
+});
+
+export async function getSettings(database: Queryable): Promise<Settings> {
+  const [row] = await selectSettings(database);
   return requireFound(row, "Settings");
 }
 

@@ -1,6 +1,7 @@
 import { getActiveLockEnd, requireFound, type StaffMember, type User } from "@fournil/domain";
-import { eq, type SQL } from "drizzle-orm";
+import { eq, sql, type SQL } from "drizzle-orm";
 import type { Queryable } from "../db/connection";
+import { definePreparedQuery } from "../db/prepared";
 import { users } from "../db/schema";
 
 const staffColumns = {
@@ -16,8 +17,15 @@ export function listStaff(database: Queryable): Promise<StaffMember[]> {
   return database.select(staffColumns).from(users).orderBy(users.name);
 }
 
+const selectStaffMember = definePreparedQuery("select_staff_member", (database) =>
+  database
+    .select(staffColumns)
+    .from(users)
+    .where(eq(users.id, sql.placeholder("userId"))),
+);
+
 export async function getStaffMember(database: Queryable, userId: string): Promise<StaffMember> {
-  const [member] = await database.select(staffColumns).from(users).where(eq(users.id, userId));
+  const [member] = await selectStaffMember(database, { userId });
   return requireFound(member, `User ${userId}`);
 }
 

@@ -9,8 +9,7 @@ import {
   type SessionSpan,
   type Timeline,
 } from "@fournil/domain";
-import type { SQL } from "drizzle-orm";
-import { buildInsert, buildUpsert } from "../db/bulk-write";
+import { buildInsert, buildUpsert, type BulkWrite } from "../db/bulk-write";
 import * as tables from "../db/schema";
 
 type TotalsRow = typeof tables.sessionTotals.$inferSelect;
@@ -24,7 +23,7 @@ function createBatchRow({
   return { ...batch, netQty: batch.isReversal ? -totalQty : totalQty };
 }
 
-export function buildRecordStatements(changes: LedgerChanges): SQL[] {
+export function buildRecordWrites(changes: LedgerChanges): BulkWrite[] {
   const { counts = [], movementBatches = [], payments = [] } = changes;
   const countRows = counts.map(({ lines: _lines, ...count }) => count);
   const countLineRows = counts.flatMap(({ id, lines }) =>
@@ -38,18 +37,18 @@ export function buildRecordStatements(changes: LedgerChanges): SQL[] {
     referenceKey: getReferenceKey(payment),
   }));
   return [
-    ...buildUpsert(tables.sessions, changes.sessions ?? []),
-    ...buildInsert(tables.counts, countRows),
-    ...buildInsert(tables.countLines, countLineRows),
-    ...buildInsert(tables.movementBatches, movementBatches.map(createBatchRow)),
-    ...buildInsert(tables.movements, movementRows),
-    ...buildInsert(tables.payments, paymentRows),
-    ...buildUpsert(tables.handovers, changes.handovers ?? []),
-    ...buildUpsert(tables.disputes, changes.disputes ?? []),
-    ...buildUpsert(tables.deliveryQueries, changes.deliveryQueries ?? []),
-    ...buildInsert(tables.corrections, changes.corrections ?? []),
-    ...buildInsert(tables.excuses, changes.excuses ?? []),
-    ...buildInsert(tables.resultChanges, changes.resultChanges ?? []),
+    buildUpsert(tables.sessions, changes.sessions ?? []),
+    buildInsert(tables.counts, countRows),
+    buildInsert(tables.countLines, countLineRows),
+    buildInsert(tables.movementBatches, movementBatches.map(createBatchRow)),
+    buildInsert(tables.movements, movementRows),
+    buildInsert(tables.payments, paymentRows),
+    buildUpsert(tables.handovers, changes.handovers ?? []),
+    buildUpsert(tables.disputes, changes.disputes ?? []),
+    buildUpsert(tables.deliveryQueries, changes.deliveryQueries ?? []),
+    buildInsert(tables.corrections, changes.corrections ?? []),
+    buildInsert(tables.excuses, changes.excuses ?? []),
+    buildInsert(tables.resultChanges, changes.resultChanges ?? []),
   ];
 }
 
@@ -68,7 +67,7 @@ function createTotalsRow(timeline: Timeline, span: SessionSpan): TotalsRow {
 }
 
 /** Stores the derived figures of each session that differs between `before` and `after`. */
-export function buildFigureStatements(before: Timeline, after: Timeline): SQL[] {
+export function buildFigureWrites(before: Timeline, after: Timeline): BulkWrite[] {
   const totalsRows: TotalsRow[] = [];
   const linesRows: LinesRow[] = [];
   for (const span of after.spans) {
@@ -81,7 +80,7 @@ export function buildFigureStatements(before: Timeline, after: Timeline): SQL[] 
       linesRows.push({ sessionId: span.session.id, lines: span.lines });
   }
   return [
-    ...buildUpsert(tables.sessionTotals, totalsRows),
-    ...buildUpsert(tables.sessionLines, linesRows),
+    buildUpsert(tables.sessionTotals, totalsRows),
+    buildUpsert(tables.sessionLines, linesRows),
   ];
 }
