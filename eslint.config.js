@@ -44,6 +44,8 @@ module.exports = defineConfig([
       "@typescript-eslint/no-non-null-assertion": "error",
     },
   },
+  // A fixture with no dependency must still destructure its first parameter.
+  { files: TEST_FILES, rules: { "no-empty-pattern": "off" } },
   forbidImports(["index.tsx", "app/**", "src/**"], [...DEV_IMPORTS, ...SERVER_IMPORTS]),
   ...APP_LAYERS.map((layer) => forbidImports([`src/${layer}/**`], listImportsForbiddenIn(layer))),
   forbidImports(
