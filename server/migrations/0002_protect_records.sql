@@ -61,19 +61,27 @@ BEGIN
   RETURN NULL;
 END $$;--> statement-breakpoint
 
+CREATE FUNCTION "assert_line_references"("has_parent" boolean, "product_ids" uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+BEGIN
+  IF NOT "has_parent" OR EXISTS (SELECT unnest("product_ids") EXCEPT SELECT "id" FROM "products") THEN
+    RAISE EXCEPTION 'A line names a batch, count or product that does not exist' USING ERRCODE = 'foreign_key_violation';
+  END IF;
+END $$;--> statement-breakpoint
+
 -- Lines arrive in bulk, so they are checked once for each batch or count, not for each row.
 CREATE FUNCTION "check_movement_lines"() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   PERFORM "assert_session_not_closed"(
     (SELECT "find_batch_session_id"("batch") FROM "movement_batches" AS "batch" WHERE "id" = "batch_id")
-  )
+  ), "assert_line_references"(EXISTS (SELECT FROM "movement_batches" WHERE "id" = "batch_id"), array_agg("product_id"))
   FROM "new_rows" GROUP BY "batch_id";
   RETURN NULL;
 END $$;--> statement-breakpoint
 
 CREATE FUNCTION "check_count_lines"() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
-  PERFORM "assert_session_not_closed"((SELECT "session_id" FROM "counts" WHERE "id" = "count_id"))
+  PERFORM "assert_session_not_closed"((SELECT "session_id" FROM "counts" WHERE "id" = "count_id")),
+    "assert_line_references"(EXISTS (SELECT FROM "counts" WHERE "id" = "count_id"), array_agg("product_id"))
   FROM "new_rows" GROUP BY "count_id";
   RETURN NULL;
 END $$;--> statement-breakpoint
@@ -98,7 +106,7 @@ BEGIN
   -- Disputes and refused entries are absent: they can arise after their session has closed.
   FOREACH "table_name" IN ARRAY ARRAY[
     'corrections', 'counts', 'delivery_queries', 'excuses', 'payments', 'result_changes',
-    'session_lines', 'session_totals'
+    'session_lines', 'session_sales', 'session_totals'
   ] LOOP
     EXECUTE format(
       'CREATE TRIGGER "protect_closed_session" AFTER INSERT OR UPDATE ON %I
@@ -115,8 +123,8 @@ BEGIN
   END LOOP;
 
   FOREACH "table_name" IN ARRAY ARRAY[
-    'delivery_queries', 'disputes', 'handovers', 'refused_entries', 'session_lines',
-    'session_totals', 'sessions'
+    'delivery_queries', 'disputes', 'handovers', 'products', 'refused_entries', 'session_lines',
+    'session_sales', 'session_totals', 'sessions'
   ] LOOP
     EXECUTE format(
       'CREATE TRIGGER "refuse_deletion" BEFORE DELETE OR TRUNCATE ON %I

@@ -1,6 +1,6 @@
 import type { Command, CommandContext } from "../commands/context";
 import { applyChanges, type LedgerChanges } from "../ledger/changes";
-import { updateTimeline } from "../ledger/timeline";
+import { affectsStock, updateTimeline } from "../ledger/timeline";
 import type { Timeline } from "../ledger/types";
 import { reconcileAssignments } from "./assignments";
 import { reconcileDisputes } from "./disputes";
@@ -22,9 +22,10 @@ export function executeCommand(
   const after = updateTimeline(before, decision.changes);
   assertFrozenSessionsUnchanged(before, after);
   assertStockCovers(decision.changes, before, after);
+  const isStockChange = affectsStock(decision.changes);
   const consequences: LedgerChanges = {
-    movementBatches: reconcileAssignments(after, context),
-    disputes: reconcileDisputes(after, context),
+    movementBatches: isStockChange ? reconcileAssignments(after, context) : [],
+    disputes: isStockChange ? reconcileDisputes(after, context) : [],
     resultChanges: listResultChanges(decision, before, after, context),
   };
   return {

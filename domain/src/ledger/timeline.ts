@@ -1,6 +1,6 @@
 import { indexBy } from "../collections";
 import { requireFound } from "../errors";
-import type { Dispute, Handover, Ledger, SessionRecord } from "../schemas";
+import type { Dispute, Handover, Ledger, PriceChange, SessionRecord } from "../schemas";
 import { applyChanges, type LedgerChanges } from "./changes";
 import { buildGap, isInGap } from "./gap";
 import { listMovements } from "./movements";
@@ -50,6 +50,13 @@ export function updateTimeline(timeline: Timeline, changes: LedgerChanges): Time
     totals: computeSessionTotals(ledger, span.session.id, span.lines),
   }));
   return { ...timeline, ledger, spans };
+}
+
+export function applyPriceChange({ ledger }: Timeline, change: PriceChange): Timeline {
+  const products = ledger.products.map((product) =>
+    product.id === change.productId ? { ...product, unitPrice: change.newPrice } : product,
+  );
+  return buildTimeline({ ...ledger, products, priceChanges: [...ledger.priceChanges, change] });
 }
 
 export function findSpan(timeline: Timeline, sessionId: string): SessionSpan | undefined {

@@ -59,8 +59,7 @@ export class TestSection {
 
   setPrice(productId: string, newPrice: number) {
     this.now = domain.addMilliseconds(this.now, 1_000);
-    const { ledger, productsById } = this.timeline;
-    const oldPrice = productsById.get(productId).unitPrice;
+    const oldPrice = this.timeline.productsById.get(productId).unitPrice;
     const change = {
       id: this.createId(),
       productId,
@@ -69,13 +68,7 @@ export class TestSection {
       createdBy: ADMIN.id,
       createdAt: this.now,
     };
-    this.timeline = domain.buildTimeline({
-      ...ledger,
-      priceChanges: [...ledger.priceChanges, change],
-      products: ledger.products.map((product) =>
-        product.id === productId ? { ...product, unitPrice: newPrice } : product,
-      ),
-    });
+    this.timeline = domain.applyPriceChange(this.timeline, change);
   }
 
   openSession(sellerId: string, counts: Quantities, options: Options = {}) {

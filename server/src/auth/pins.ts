@@ -56,8 +56,10 @@ async function attemptPin(
   const activeLockEnd = getActiveLockEnd(user, origin.now);
   if (activeLockEnd) return createPinError(activeLockEnd);
   if (await verify(user.pinHash, pin)) {
-    if (user.failedAttempts > 0)
-      await transaction.update(users).set(CLEARED_PIN_LOCK).where(userFilter);
+    // With only a lock to release, the commit need not wait for the disk.
+    if (user.failedAttempts === 0)
+      await transaction.$client.query("set local synchronous_commit = off");
+    else await transaction.update(users).set(CLEARED_PIN_LOCK).where(userFilter);
     return user.account;
   }
 

@@ -42,13 +42,11 @@ export async function verifyToken(
 }
 
 const insertToken = definePreparedQuery("insert_token", (database) =>
-  database
-    .insert(tokens)
-    .values({
-      tokenHash: sql.placeholder("tokenHash"),
-      userId: sql.placeholder("userId"),
-      expiresAt: sql.placeholder("expiresAt"),
-    }),
+  database.insert(tokens).values({
+    tokenHash: sql.placeholder("tokenHash"),
+    userId: sql.placeholder("userId"),
+    expiresAt: sql.placeholder("expiresAt"),
+  }),
 );
 
 export async function issueToken(

@@ -27,11 +27,12 @@ function describeError(error: FastifyError): ErrorBody {
     };
   }
 
-  const { statusCode = 500, message, cause } = error;
+  const { statusCode = 500, message } = error;
   if (statusCode === 413) return { code: "too_large", message };
   if (statusCode === 429) return { code: "rate_limited", message };
   if (statusCode < 500) return { code: "invalid", message };
 
+  const cause = unwrapQueryError(error);
   if (cause instanceof pg.DatabaseError) {
     if (cause.code === SESSION_CLOSED) return { code: "session_closed", message: cause.message };
     if (cause.code === UNIQUE_VIOLATION) {

@@ -13,6 +13,7 @@ import { buildInsert, buildUpsert, type BulkWrite } from "../db/bulk-write";
 import * as tables from "../db/schema";
 
 type TotalsRow = typeof tables.sessionTotals.$inferSelect;
+type SalesRow = typeof tables.sessionSales.$inferSelect;
 type LinesRow = typeof tables.sessionLines.$inferSelect;
 
 function createBatchRow({
@@ -66,20 +67,40 @@ function createTotalsRow(timeline: Timeline, span: SessionSpan): TotalsRow {
   };
 }
 
+function createSalesRow({ session, lines }: SessionSpan): SalesRow {
+  const soldLines = lines.filter((line) => line.sold !== 0);
+  return {
+    sessionId: session.id,
+    productIds: soldLines.map((line) => line.productId),
+    soldQuantities: soldLines.map((line) => line.sold),
+    soldValues: soldLines.map((line) => line.expected),
+  };
+}
+
 /** Stores the derived figures of each session that differs between `before` and `after`. */
 export function buildFigureWrites(before: Timeline, after: Timeline): BulkWrite[] {
   const totalsRows: TotalsRow[] = [];
+  const salesRows: SalesRow[] = [];
   const linesRows: LinesRow[] = [];
   for (const span of after.spans) {
-    if (span.session.state === "closed") continue;
-    const previous = findSpan(before, span.session.id);
+    const { id: sessionId, state } = span.session;
+    const previous = findSpan(before, sessionId);
+    if (state === "validated" && previous?.session.state !== state) {
+      linesRows.push({ sessionId, lines: span.lines });
+    }
+    if (state === "validated" || state === "closed") continue;
+
     const totalsRow = createTotalsRow(after, span);
-    if (!previous || !isDeepStrictEqual(createTotalsRow(before, previous), totalsRow))
+    const salesRow = createSalesRow(span);
+    if (!isDeepStrictEqual(previous && createTotalsRow(before, previous), totalsRow)) {
       totalsRows.push(totalsRow);
-    if (!isDeepStrictEqual(previous?.lines, span.lines))
-      linesRows.push({ sessionId: span.session.id, lines: span.lines });
+    }
+    if (!isDeepStrictEqual(previous && createSalesRow(previous), salesRow)) {
+      salesRows.push(salesRow);
+    }
   }
   return [
+    buildUpsert(tables.sessionSales, salesRows),
     buildUpsert(tables.sessionTotals, totalsRows),
     buildUpsert(tables.sessionLines, linesRows),
   ];

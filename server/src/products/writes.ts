@@ -1,6 +1,7 @@
 import { randomUUID } from "node:crypto";
 import { isDeepStrictEqual } from "node:util";
 import {
+  applyPriceChange,
   assertOutOfStock,
   assertProductUnique,
   computeStock,
@@ -27,6 +28,7 @@ import {
   lockSections,
   type SectionState,
 } from "../ledger/section-lock";
+import { buildFigureWrites } from "../ledger/rows";
 import { listProducts } from "./queries";
 
 export type CatalogueContext = {
@@ -108,28 +110,26 @@ export async function updateProduct(
     const after = { ...before, ...request.body };
     if (isDeepStrictEqual(before, after)) return [];
     assertProductUnique(after, allProducts);
-    if (isProductWithdrawn(before, after)) {
-      const { section } = before;
-      const { revision } = requireFound(
-        locks.find(({ id }) => id === section),
-        `Section ${section}`,
-      );
-      assertOutOfStock(
-        before,
-        computeStock(await app.timelines.readAtRevision(transaction, { section }, revision)),
-      );
-    }
+    const { section } = before;
+    const { revision } = requireFound(
+      locks.find(({ id }) => id === section),
+      `Section ${section}`,
+    );
+    const timeline = await app.timelines.readAtRevision(transaction, { section }, revision);
+    if (isProductWithdrawn(before, after)) assertOutOfStock(before, computeStock(timeline));
 
     await transaction.update(products).set(request.body).where(eq(products.id, productId));
     if (after.unitPrice !== before.unitPrice) {
-      await transaction.insert(priceChanges).values({
+      const change = {
         id: randomUUID(),
         productId,
         oldPrice: before.unitPrice,
         newPrice: after.unitPrice,
         createdBy: request.actor.id,
         createdAt: now,
-      });
+      };
+      const figureWrites = buildFigureWrites(timeline, applyPriceChange(timeline, change));
+      await executeBulkWrites(transaction, [buildInsert(priceChanges, [change]), ...figureWrites]);
     }
     return [{ action: "product_updated", entityId: productId, before, after }];
   });

@@ -10,7 +10,7 @@ import {
 import { and, eq, sql, sum } from "drizzle-orm";
 import type { FastifyInstance } from "fastify";
 import type { Queryable } from "../db/connection";
-import { movementBatches, movements, sessionLines, sessionTotals } from "../db/schema";
+import { movementBatches, movements, sessionSales, sessionTotals } from "../db/schema";
 import { getSettings } from "../shop/queries";
 import { buildMovementTotals, type MovementSum } from "./movement-totals";
 import {
@@ -44,17 +44,18 @@ export function sumSalesByProduct(
   scope: ReportScope,
   onlyProductId?: string,
 ): Promise<ProductSales[]> {
-  const productId = sql<string>`line."productId"`;
+  const { productIds, soldQuantities, soldValues } = sessionSales;
+  const productId = sql<string>`line.product_id`;
   return database
     .select({
       productId,
       sold: sql`sum(line.sold)`.mapWith(Number),
-      soldValue: sql`sum(line.expected)`.mapWith(Number),
+      soldValue: sql`sum(line.sold_value)`.mapWith(Number),
     })
     .from(sessionTotals)
-    .innerJoin(sessionLines, eq(sessionLines.sessionId, sessionTotals.sessionId))
+    .innerJoin(sessionSales, eq(sessionSales.sessionId, sessionTotals.sessionId))
     .crossJoinLateral(
-      sql`json_to_recordset(${sessionLines.lines}) line("productId" text, sold bigint, expected bigint)`,
+      sql`unnest(${productIds}, ${soldQuantities}, ${soldValues}) line(product_id, sold, sold_value)`,
     )
     .where(and(isSessionInScope(scope), onlyProductId ? eq(productId, onlyProductId) : undefined))
     .groupBy(productId);

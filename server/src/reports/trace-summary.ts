@@ -1,6 +1,7 @@
 import {
   computeProductPosition,
   getMissingQty,
+  getSpan,
   SECTIONS,
   selectLargestLosses,
   sumBy,
@@ -15,8 +16,8 @@ import { alias } from "drizzle-orm/pg-core";
 import type { FastifyInstance } from "fastify";
 import type { Queryable } from "../db/connection";
 import { isWithin } from "../db/filters";
-import { disputes, sessionLines, sessions } from "../db/schema";
-import type { TimelineStore } from "../ledger/timeline-store";
+import { disputes, sessions } from "../db/schema";
+import { getSessionScope, type TimelineStore } from "../ledger/timeline-store";
 import { getProduct } from "../products/queries";
 import { getSettings } from "../shop/queries";
 import { buildMovementTotals } from "./movement-totals";
@@ -41,17 +42,21 @@ async function getPositionBefore(
 
 async function sumFirstCounts(
   database: Queryable,
+  timelines: TimelineStore,
   productId: string,
   range: TimeRange,
 ): Promise<number> {
   const isFirstSession = and(inArray(sessions.section, SECTIONS), eq(sessions.ordinal, 1));
-  const rows = await database
-    .select({ lines: sessionLines.lines })
+  const firstSessions = await database
+    .select()
     .from(sessions)
-    .innerJoin(sessionLines, eq(sessionLines.sessionId, sessions.id))
     .where(and(isFirstSession, isWithin(sessions.openedAt, range)));
-  const lines = rows.flatMap((row) => row.lines).filter((line) => line.productId === productId);
-  return sumBy(lines, (line) => line.incoming);
+  let qty = 0;
+  for (const session of firstSessions) {
+    const { lines } = getSpan(await timelines.read(getSessionScope(session)), session.id);
+    qty += lines.find((line) => line.productId === productId)?.incoming ?? 0;
+  }
+  return qty;
 }
 
 /** The disputes whose units are charged to neither seller. */
@@ -102,7 +107,7 @@ export async function buildTraceSummary(
   const [opening, closing, firstCount, movementSums, [sales], losses] = await Promise.all([
     getPositionBefore(timelines, productId, scope.range.start),
     getPositionBefore(timelines, productId, scope.range.end),
-    sumFirstCounts(database, productId, scope.range),
+    sumFirstCounts(database, timelines, productId, scope.range),
     sumMovementsByProduct(database, scope, productId),
     sumSalesByProduct(database, scope, productId),
     listLosses(database, productId, scope.range),

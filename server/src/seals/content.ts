@@ -14,6 +14,11 @@ function selectRows(values: string, source: string, sortKey: string = "id"): str
   return `(select json_agg(json_build_array(${values}) order by ${sortKey}) from ${source})`;
 }
 
+/** One text for all the rows of `source`, which is much cheaper than JSON for hundreds of them. */
+function selectLines(columns: string[], source: string, sortKey: string): string {
+  return `(select string_agg(concat(${columns.join(", ' ', ")}), ',' order by ${sortKey}) from ${source})`;
+}
+
 const AUTHORSHIP = `id, created_by, ${encodeTime("created_at")}`;
 const DEVICE_WRITE = `${AUTHORSHIP}, ${encodeTime("occurred_at")}, device_id, seq`;
 
@@ -33,19 +38,22 @@ function listFigureQueries(): string[] {
       `session_totals where session_id = $1`,
       "session_id",
     ),
-    `(select lines from session_lines where session_id = $1)`,
+    `(select concat(product_ids, sold_quantities, sold_values) from session_sales where session_id = $1)`,
+    // The json type keeps its text exactly as it was written.
+    `(select encode(sha256(convert_to(lines::text, 'UTF8')), 'hex') from session_lines where session_id = $1)`,
   ];
 }
 
 function listStockQueries(): string[] {
-  const countLines = selectRows(
-    `product_id, qty`,
+  const countLines = selectLines(
+    ["product_id", "qty"],
     `count_lines where count_id = counts.id`,
     "product_id",
   );
-  const movementLines = selectRows(
-    `id, line_index, product_id, qty, reverses_id, source_id`,
+  const movementLines = selectLines(
+    ["id", "line_index", "product_id", "qty", "reverses_id", "source_id"],
     `movements where batch_id = movement_batches.id`,
+    "id",
   );
   const batchValues = `${DEVICE_WRITE}, type, section, is_reversal, reason, note, net_qty,
     ${movementLines}`;

@@ -1,6 +1,7 @@
 import { createHash } from "node:crypto";
 import { requireFound } from "@fournil/domain";
 import { desc } from "drizzle-orm";
+import { buildInsert, executeBulkWrites } from "../db/bulk-write";
 import type { Queryable, Transaction } from "../db/connection";
 import { definePreparedQuery } from "../db/prepared";
 import { sessionSeals } from "../db/schema";
@@ -33,9 +34,10 @@ export async function findNewestSeal(database: Queryable): Promise<SealRecord | 
 export async function sealSession(transaction: Transaction, sessionId: string): Promise<void> {
   const previous = await findNewestSeal(transaction);
   const content = await readSealedContent(transaction, sessionId);
-  await transaction.insert(sessionSeals).values({
+  const record = {
     sessionId,
     chainIndex: getNextChainIndex(previous),
     seal: computeSeal(previous, requireFound(content, `Session ${sessionId}`)),
-  });
+  };
+  await executeBulkWrites(transaction, [buildInsert(sessionSeals, [record])]);
 }

@@ -1,5 +1,5 @@
 import { expect } from "vitest";
-import { expectRefusal, test } from "../support/fixtures";
+import { expectRefusal, FIRST_DAY, test } from "../support/fixtures";
 
 test("sells one name at two prices", async ({ shop, staff }) => {
   await shop.createProduct("Baguette", "bakery", 100);
@@ -60,4 +60,15 @@ test("lists price changes, newest first", async ({ shop, staff }) => {
     { oldPrice: 175, newPrice: 200 },
     { oldPrice: 150, newPrice: 175 },
   ]);
+});
+
+test("reports an open session's count error at the new price", async ({ shop, staff }) => {
+  await shop.recordQuickCount(await shop.openSession(staff.aicha, { Baguette: 10 }), {
+    Baguette: 12,
+  });
+  await shop.updateProduct("Baguette", { unitPrice: 175 });
+  const { items } = await shop.call(staff.owner, "listProductTotals", {
+    query: { from: FIRST_DAY, to: FIRST_DAY },
+  });
+  expect(items).toMatchObject([{ sold: -2, soldValue: -350 }]);
 });

@@ -25,6 +25,7 @@ const UNDELETABLE_TABLES = [
   "handovers",
   "refused_entries",
   "session_lines",
+  "session_sales",
   "session_totals",
   "sessions",
 ];
@@ -64,6 +65,7 @@ test.for(Object.entries(APPEND_ONLY_TABLES))(
 test.for([
   ["its state", "update sessions set state = 'validated'"],
   ["its totals", "update session_totals set shortfall = 0"],
+  ["its sales", "update session_sales set sold_values = '{}'"],
   ["its lines", "update session_lines set lines = '[]'"],
   ["its handover", "update handovers set cancelled_at = now()"],
   ["its delivery query", "update delivery_queries set answer = 'declined'"],
@@ -113,4 +115,23 @@ test("a section cannot have two open sessions", async ({ transaction }) => {
   await expect(transaction.execute(buildSessionInsert(5, "open"))).rejects.toMatchObject({
     cause: { constraint: "sessions_one_open_per_section" },
   });
+});
+
+test.for([
+  ["count", "insert into count_lines select gen_random_uuid(), id, 1 from products limit 1"],
+  [
+    "batch",
+    "insert into movements select gen_random_uuid(), gen_random_uuid(), 0, id, 1 from products limit 1",
+  ],
+  [
+    "product",
+    `with new_count as (
+      insert into counts (id, created_by, created_at, occurred_at, session_id, kind)
+      select id, seller_id, opened_at, opened_at, id, 'incoming' from sessions where ordinal = 4 returning id
+    ) insert into count_lines select id, gen_random_uuid(), 1 from new_count`,
+  ],
+])("a line of an unknown %s is refused", async ([, statement], { transaction }) => {
+  await transaction.execute(buildSessionInsert(4, "open"));
+
+  await expect(transaction.execute(statement)).rejects.toMatchObject({ cause: { code: "23503" } });
 });

@@ -17,6 +17,10 @@ async function findMismatch(transaction: Transaction, cursor = 0) {
 
 test.for([
   ["the frozen totals", `update session_totals set shortfall = 0 where session_id = ${SECOND_ID}`],
+  [
+    "the frozen sales",
+    `update session_sales set sold_values = '{1}' where session_id = ${SECOND_ID}`,
+  ],
   ["the frozen lines", `update session_lines set lines = '[]' where session_id = ${SECOND_ID}`],
   ["who closed it", "update sessions set closed_by = seller_id where ordinal = 2"],
   ["the state", "update sessions set state = 'validated' where ordinal = 2"],

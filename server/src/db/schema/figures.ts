@@ -43,7 +43,15 @@ export const sessionTotals = pgTable(
   (table) => [index().on(table.openedAt)],
 );
 
-/** The domain's lines of each session. With the totals, they are what closing freezes. */
+/** What each session sold, as parallel arrays by product, rewritten with its totals. */
+export const sessionSales = pgTable("session_sales", {
+  sessionId: sessionKeyColumn,
+  productIds: uuid("product_ids").array().notNull(),
+  soldQuantities: bigint("sold_quantities", { mode: "number" }).array().notNull(),
+  soldValues: bigint("sold_values", { mode: "number" }).array().notNull(),
+});
+
+/** The domain's lines of a session as it was last validated. Closing freezes them. */
 export const sessionLines = pgTable("session_lines", {
   sessionId: sessionKeyColumn,
   lines: json("lines").$type<SessionLine[]>().notNull(),

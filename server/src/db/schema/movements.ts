@@ -11,7 +11,6 @@ import {
 } from "drizzle-orm/pg-core";
 import { deviceWriteColumns } from "./accounts";
 import { movementTypeEnum, returnReasonEnum, sectionEnum } from "./columns";
-import { productIdColumn } from "./products";
 import { sessions } from "./sessions";
 
 /** A receipt or return has no session_id: `occurred_at` decides which session or gap it is in. */
@@ -44,11 +43,10 @@ export const movements = pgTable(
   "movements",
   {
     id: uuid("id").primaryKey(),
-    batchId: uuid("batch_id")
-      .notNull()
-      .references(() => movementBatches.id),
+    // A trigger checks batch_id and product_id once a statement. Foreign keys would check each row.
+    batchId: uuid("batch_id").notNull(),
     lineIndex: integer("line_index").notNull(),
-    productId: productIdColumn,
+    productId: uuid("product_id").notNull(),
     qty: integer("qty").notNull(),
     reversesId: uuid("reverses_id"),
     sourceId: uuid("source_id"),

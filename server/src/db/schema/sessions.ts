@@ -19,7 +19,6 @@ import {
   sectionEnum,
   sessionStateEnum,
 } from "./columns";
-import { productIdColumn } from "./products";
 
 /** One row a section, locked by every write to its ledger. */
 export const sections = pgTable("sections", {
@@ -78,10 +77,9 @@ export const counts = pgTable(
 export const countLines = pgTable(
   "count_lines",
   {
-    countId: uuid("count_id")
-      .notNull()
-      .references(() => counts.id),
-    productId: productIdColumn,
+    // A trigger checks both references once a statement. Foreign keys would check each row.
+    countId: uuid("count_id").notNull(),
+    productId: uuid("product_id").notNull(),
     qty: integer("qty").notNull(),
   },
   (table) => [
