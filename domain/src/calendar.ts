@@ -1,9 +1,7 @@
 import dayjs from "dayjs";
-import timezone from "dayjs/plugin/timezone.js";
 import utc from "dayjs/plugin/utc.js";
 
 dayjs.extend(utc);
-dayjs.extend(timezone);
 
 export const MILLISECONDS_PER_DAY = 86_400_000;
 
@@ -39,8 +37,8 @@ export function isTimeZone(timeZone: string): boolean {
 }
 
 /**
- * The shop's day ("YYYY-MM-DD") and time ("HH:mm") at `instant`. Day.js's `.tz()` is avoided
- * because it parses `toLocaleString` output, which Hermes cannot do.
+ * The shop's day ("YYYY-MM-DD") and time ("HH:mm") at `instant`. Day.js's timezone plugin is
+ * avoided: it formats the zone's name too, and Hermes on iOS labels the 1 of "GMT+1" as a time field.
  */
 export function getShopTime(
   instant: string | number,
@@ -53,9 +51,24 @@ export function getShopTime(
   return { day: `${year}-${month}-${day}`, time: `${hour}:${minute}` };
 }
 
-/** The inverse of `getShopTime`, as an ISO 8601 UTC timestamp. */
+function parseAsUtc({ day, time }: { day: string; time: string }): number {
+  return Date.parse(`${day}T${time}:00Z`);
+}
+
+function getUtcOffsetMs(instant: number, timeZone: string): number {
+  return parseAsUtc(getShopTime(instant, timeZone)) - instant;
+}
+
+/**
+ * The inverse of `getShopTime`, as an ISO 8601 UTC timestamp. Around a daylight saving transition,
+ * a repeated time is its first occurrence and a skipped time moves forward.
+ */
 export function getInstant(day: string, time: string, timeZone: string): string {
-  return dayjs.tz(`${day} ${time}`, timeZone).toISOString();
+  const localTime = parseAsUtc({ day, time });
+  const previousOffset = getUtcOffsetMs(localTime - MILLISECONDS_PER_DAY, timeZone);
+  const offset = getUtcOffsetMs(localTime - previousOffset, timeZone);
+  const isSkipped = getUtcOffsetMs(localTime - offset, timeZone) !== offset;
+  return new Date(localTime - (isSkipped ? previousOffset : offset)).toISOString();
 }
 
 export function addDays(day: string, dayCount: number): string {

@@ -1,5 +1,11 @@
 import { describe, expect, it } from "vitest";
-import { computeOccurredAt, getShopTime, getTimeRange, isWriteAgePlausible } from "../src";
+import {
+  computeOccurredAt,
+  getInstant,
+  getShopTime,
+  getTimeRange,
+  isWriteAgePlausible,
+} from "../src";
 
 describe("the time of a write", () => {
   const serverTime = "2027-03-01T12:00:00.000Z";
@@ -36,5 +42,16 @@ describe("the shop's days", () => {
       start: "2027-03-27T23:00:00.000Z",
       end: "2027-03-28T22:00:00.000Z",
     });
+  });
+});
+
+describe("the instant of a shop time", () => {
+  it.each([
+    ["at a fixed offset", "2027-03-02", "00:30", "Africa/Douala", "2027-03-01T23:30:00.000Z"],
+    ["after a transition", "2027-03-28", "09:00", "Europe/Paris", "2027-03-28T07:00:00.000Z"],
+    ["when it is skipped", "2027-03-14", "02:30", "America/Toronto", "2027-03-14T07:30:00.000Z"],
+    ["when it is repeated", "2027-10-31", "02:30", "Europe/Paris", "2027-10-31T00:30:00.000Z"],
+  ])("is resolved %s", (_title, day, time, timeZone, expected) => {
+    expect(getInstant(day, time, timeZone)).toBe(expected);
   });
 });
