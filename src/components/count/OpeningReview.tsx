@@ -11,6 +11,7 @@ import { useMissingProducts } from "@/hooks/count/useMissingProducts";
 import { useQueueDrafts } from "@/hooks/count/useQueueDrafts";
 import { useSheetDraft } from "@/hooks/count/useSheetDraft";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { closeHostedSheet } from "@/services/count/countNavigation";
 import { amendCount, convertToUnbookedCount } from "@/services/count/serviceChange";
 import { useCountFlowStore } from "@/stores/countFlowStore";
@@ -37,6 +38,10 @@ function setOpeningCount(openingCount: FinishedCount | null): void {
   useCountFlowStore.setState({ openingCount });
 }
 
+function returnToSheet(): void {
+  setOpeningCount(null);
+}
+
 export function OpeningReview({
   context,
   count,
@@ -54,6 +59,7 @@ export function OpeningReview({
     [account.id, count, timeline],
   );
   const { missingIds, recordRefusal } = useMissingProducts(count, preview.uncountedIds);
+  useHardwareBack(returnToSheet);
 
   async function openSession(): Promise<void> {
     const { section } = timeline.ledger;
@@ -88,7 +94,7 @@ export function OpeningReview({
   function recountDifference({ product }: CountDifference): void {
     draft?.setEntry(product.id, null);
     draft?.moveCursor(product.id);
-    setOpeningCount(null);
+    returnToSheet();
   }
 
   if (missingIds.length > 0) {
@@ -107,7 +113,7 @@ export function OpeningReview({
     <Screen
       title={t("opening.reviewTitle")}
       subtitle={t("opening.step", { step: "2" })}
-      onBack={() => setOpeningCount(null)}
+      onBack={returnToSheet}
       scroll={false}
       footer={
         <Button

@@ -6,6 +6,7 @@ import { View } from "react-native";
 
 import { CardList, EmptyState, ListRow, ScreenHeader, SearchField, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+import { useHardwareBack } from "@/hooks/useHardwareBack";
 import { getLineQty, type Sheet } from "@/services/count/sheet";
 import { sizes } from "@/theme";
 
@@ -20,6 +21,7 @@ export function ProductSearch({ sheet, onSelect, onClose }: ProductSearchProps):
   const { t } = useTranslation("count");
   const { formatMoney, formatQuantity } = useFormat();
   const [query, setQuery] = useState("");
+  useHardwareBack(onClose);
   const matchesQuery = createSearchMatcher(query);
   const results = [...sheet.products, ...sheet.foldedProducts].filter(({ name, unitPrice }) =>
     matchesQuery(`${name} ${unitPrice}`),
