@@ -37,7 +37,8 @@ export function openShopStream(shop: StandInShop, handlers: LiveStreamHandlers):
     send(message) {
       if (message.type !== "authenticate") return;
       account = shop.accountsByToken.get(message.token);
-      if (account) sendMessage({ type: "ready" });
+      const lastChangeAgeMs = Date.parse(shop.getTime()) - Date.parse(shop.lastChangedAt);
+      if (account) sendMessage({ type: "ready", lastChangeAgeMs });
       else deferCallback(() => handlers.onClose(LIVE_UNAUTHENTICATED_CODE));
     },
     close() {

@@ -38,6 +38,7 @@ export function runCommand(
     createId: () => shop.createId(),
   });
   shop.timelines[section] = result.timeline;
+  shop.lastChangedAt = now;
   if (id) shop.contentsByWriteId.set(id, content);
   for (const listener of shop.changeListeners) listener(listChangeEvents(result));
   return result.timeline;

@@ -46,6 +46,7 @@ export class StandInShop {
   /** The serialized content of each accepted write. */
   readonly contentsByWriteId = new Map<string, string>();
   readonly changeListeners = new Set<(events: ChangeEvent[]) => void>();
+  lastChangedAt = new Date(0).toISOString();
   private readonly users: StoredUser[];
   private idCount = 0;
 

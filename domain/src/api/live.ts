@@ -15,7 +15,9 @@ export type ChangeEvent =
   | { topic: "admin" };
 
 export type LiveServerMessage =
-  { type: "ready" } | { type: "heartbeat" } | { type: "change"; events: ChangeEvent[] };
+  | { type: "ready"; lastChangeAgeMs: number }
+  | { type: "heartbeat" }
+  | { type: "change"; events: ChangeEvent[] };
 
 export function canReceiveEvent(actor: Actor, event: ChangeEvent): boolean {
   switch (event.topic) {

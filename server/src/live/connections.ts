@@ -25,6 +25,7 @@ export class LiveConnections {
   readonly #unsavedLastSeen = new Map<string, string>();
   readonly #database: Database;
   readonly #clock: ServerClock;
+  #lastChangeTime = performance.now();
 
   constructor(database: Database, clock: ServerClock) {
     this.#database = database;
@@ -38,7 +39,13 @@ export class LiveConnections {
     this.#connections.set(socket, { token, deviceId, credentials });
     socket.once("close", () => this.#connections.delete(socket));
     this.markSeen(socket);
-    sendMessage(socket, { type: "ready" });
+    const lastChangeAgeMs = Math.floor(performance.now() - this.#lastChangeTime);
+    sendMessage(socket, { type: "ready", lastChangeAgeMs });
+  }
+
+  /** Records that data read before now may be stale. */
+  markChanged(): void {
+    this.#lastChangeTime = performance.now();
   }
 
   isAuthenticated(socket: WebSocket): boolean {
@@ -70,6 +77,7 @@ export class LiveConnections {
   }
 
   broadcast(allEvents: ChangeEvent[]): void {
+    if (allEvents.length > 0) this.markChanged();
     for (const [socket, { credentials }] of this.#connections) {
       const events = allEvents.filter((event) => canReceiveEvent(credentials.actor, event));
       if (events.length > 0) sendMessage(socket, { type: "change", events });

@@ -4,7 +4,11 @@ import { NOTIFICATION_CHANNEL, type Notification } from "./notification";
 
 const RECONNECT_DELAY_MS = 500;
 
-type Handlers = { onNotification: (notification: Notification) => void; onDisconnect: () => void };
+type Handlers = {
+  onNotification: (notification: Notification) => void;
+  onConnect: () => void;
+  onDisconnect: () => void;
+};
 
 /** Hears of the changes that any server process commits, on a connection of its own. */
 export class ChangeListener {
@@ -31,6 +35,7 @@ export class ChangeListener {
       await client.connect();
       await client.query(`listen ${NOTIFICATION_CHANNEL}`);
       this.isListening = true;
+      this.#handlers.onConnect();
     } catch {
       this.#reconnect(client);
     }

@@ -34,6 +34,7 @@ export async function registerLiveStream(app: FastifyInstance): Promise<void> {
   const listener = new ChangeListener(app.database, {
     onNotification: (notification) =>
       void handleNotification(notification).catch(() => connections.closeAll()),
+    onConnect: () => connections.markChanged(),
     onDisconnect: () => connections.closeAll(),
   });
   await listener.start();

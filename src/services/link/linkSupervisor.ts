@@ -25,9 +25,17 @@ interface SupervisorOptions {
 export function superviseLink({ client, link, outbox, refresher }: SupervisorOptions): () => void {
   let isStopped = false;
   let discoveryTimer: ReturnType<typeof setTimeout> | undefined;
+  /** When a sign-in emptied the query cache. Null once its first stream is ready or has failed. */
+  let signInTime: number | null = null;
 
   const live = new LiveConnection(client, {
-    onReady: () => void refresher.refreshAll().then(() => live.sendAcknowledgement()),
+    onReady: async (lastChangeAgeMs) => {
+      const isCacheCurrent =
+        signInTime !== null && performance.now() - signInTime < lastChangeAgeMs;
+      signInTime = null;
+      await (isCacheCurrent ? outbox.waitUntilIdle() : refresher.refreshAll());
+      live.sendAcknowledgement();
+    },
     onChange: async (events) => {
       await refresher.refreshChanged(events);
       if (events.some(({ topic }) => topic === "stock")) live.sendAcknowledgement();
@@ -66,6 +74,7 @@ export function superviseLink({ client, link, outbox, refresher }: SupervisorOpt
 
   const unsubscribeFromServer = useServerStore.subscribe(({ linkState }, previous) => {
     if (linkState === previous.linkState) return;
+    signInTime = null;
     clearTimeout(discoveryTimer);
     if (linkState === "offline") {
       live.close();
@@ -78,6 +87,7 @@ export function superviseLink({ client, link, outbox, refresher }: SupervisorOpt
   });
   const unsubscribeFromAccount = useAccountStore.subscribe(({ token }, previous) => {
     if (token === previous.token) return;
+    signInTime = performance.now();
     live.close();
     resumeTraffic();
   });

@@ -10,8 +10,8 @@ import type { ApiClient, LiveStream } from "../api/apiClient";
 export const HEARTBEAT_TIMEOUT_MS = 3 * LIVE_HEARTBEAT_INTERVAL_MS;
 
 interface LiveListeners {
-  /** The stream is authenticated. Changes made before this were not reported. */
-  onReady: () => void;
+  /** The stream is authenticated. It does not report the changes made before this. */
+  onReady: (lastChangeAgeMs: number) => void;
   onChange: (events: ChangeEvent[]) => void;
   onClose: () => void;
   onHeartbeatTimeout: () => void;
@@ -64,7 +64,7 @@ export class LiveConnection {
     if (message.type === "change") this.listeners.onChange(message.events);
     if (message.type === "ready") {
       this.isReady = true;
-      this.listeners.onReady();
+      this.listeners.onReady(message.lastChangeAgeMs);
     }
   }
 
