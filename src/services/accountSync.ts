@@ -1,6 +1,7 @@
 import { QueryObserver, type QueryClient } from "@tanstack/react-query";
 
 import { useAccountStore } from "@/stores/accountStore";
+import { cancelTimePrompt } from "@/stores/timePromptStore";
 
 import type { ShopApi } from "./api/shopApi";
 import type { Outbox } from "./outbox/outbox";
@@ -58,6 +59,8 @@ export function syncAccount({
     stopObserving();
     if (token !== previous.token) {
       void outbox.setActiveCredential(getActiveCredential());
+      // A signature that waits on the prompt holds the previous user's PIN.
+      cancelTimePrompt();
       queryClient.clear();
       if (previous.account) void offlineQueries.removeData(previous.account);
     }

@@ -1,4 +1,4 @@
-import { useAccountStore } from "@/stores/accountStore";
+import { signOut, useAccountStore } from "@/stores/accountStore";
 import { lockIfIdle, useIdleStore } from "@/stores/idleStore";
 import {
   setConnectedServer,
@@ -39,10 +39,12 @@ export class AppServices {
     const { presetAddress } = this.addressSource;
     if (server) {
       this.shopServices = await startShopServices(server.serverId, this);
-    } else if (presetAddress) {
-      const found = await this.link.probeAddresses([presetAddress]);
-      if (found) await this.connectToServer(found);
+      return;
     }
+    // The iOS Keychain outlives an uninstallation, so it can hold an account with no stored server.
+    if (useAccountStore.getState().token) signOut();
+    const found = presetAddress ? await this.link.probeAddresses([presetAddress]) : null;
+    if (found) await this.connectToServer(found);
   }
 
   stop(): void {

@@ -10,9 +10,13 @@ export interface TimePrompt {
 
 export const useTimePromptStore = create<{ prompt: TimePrompt | null }>(() => ({ prompt: null }));
 
+export function cancelTimePrompt(): void {
+  useTimePromptStore.getState().prompt?.submit(null);
+}
+
 /** Asks the user when something happened. Resolves with null when they cancel. */
 export function promptForTime(subject: string, suggestedTime: string): Promise<string | null> {
-  useTimePromptStore.getState().prompt?.submit(null);
+  cancelTimePrompt();
   return new Promise((resolve) => {
     function submit(occurredAt: string | null): void {
       useTimePromptStore.setState({ prompt: null });

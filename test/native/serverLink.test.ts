@@ -9,6 +9,7 @@ import { getOverlaidTimeline } from "@/services/sectionTimeline";
 import { signOut, switchAccount, useAccountStore } from "@/stores/accountStore";
 import { useOutboxStore } from "@/stores/outboxStore";
 import { useServerStore } from "@/stores/serverStore";
+import { promptForTime } from "@/stores/timePromptStore";
 
 import { LOGINS } from "../../dev/demo/logins";
 import { createStandIn } from "../../dev/stand-in/client";
@@ -52,6 +53,11 @@ async function replaceHosts(clients) {
   standIn.switches.setState({ offline: false });
 }
 
+async function signInClerk() {
+  switchAccount(await services.api.sendRequest("signIn", { body: LOGINS.clerk }));
+  await jest.advanceTimersByTimeAsync(0);
+}
+
 function buildLines(qty) {
   return [{ productId: standIn.shop.listProducts()[0].id, qty }];
 }
@@ -86,8 +92,7 @@ beforeEach(async () => {
   standIn = createStandIn();
   clientsByAddress = { [FIRST_ADDRESS]: standIn.client };
   await startApp();
-  switchAccount(await services.api.sendRequest("signIn", { body: LOGINS.clerk }));
-  await jest.advanceTimersByTimeAsync(0);
+  await signInClerk();
 });
 
 afterEach(() => services.stop());
@@ -146,6 +151,44 @@ describe("the link", () => {
     await services.connectToServer(await services.link.discoverServer());
     expect(useAccountStore.getState().token).toBeNull();
     expect(useOutboxStore.getState().entries).toEqual([]);
+  });
+});
+
+describe("a sign-in", () => {
+  it("fetches each query once", async () => {
+    const sendRequest = jest.spyOn(standIn.client, "sendRequest");
+    await signInClerk();
+    expect(sendRequest.mock.calls.filter(([, name]) => name === "listProducts")).toHaveLength(1);
+  });
+
+  it("catches up on a change made before its live stream is ready", async () => {
+    clientsByAddress[FIRST_ADDRESS] = {
+      ...standIn.client,
+      openLiveStream: (address, handlers) =>
+        standIn.client.openLiveStream(address, {
+          ...handlers,
+          onOpen: () => setTimeout(handlers.onOpen, 500),
+        }),
+    };
+    await signInClerk();
+    await bookReceiptElsewhere(7);
+    await jest.advanceTimersByTimeAsync(500);
+    expect(getDisplayedQty()).toBe(7);
+  });
+
+  it("cancels the previous user's time prompt", async () => {
+    const onResult = jest.fn();
+    void promptForTime("Count", standIn.shop.getTime()).then(onResult);
+    await signInClerk();
+    expect(onResult).toHaveBeenCalledWith(null);
+  });
+
+  it("is not restored from the Keychain after a reinstallation", async () => {
+    services.stop();
+    useServerStore.setState({ server: null });
+    clientsByAddress = {};
+    await startApp();
+    expect(useAccountStore.getState().account).toBeNull();
   });
 });
 
