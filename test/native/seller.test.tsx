@@ -4,12 +4,11 @@ import { printAsync, printToFileAsync } from "expo-print";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
 
-import { createId } from "@/utils/createId";
+import { signOut } from "@/stores/accountStore";
 
 import { LOGINS } from "../../dev/demo/logins";
-import { createStandIn } from "../../dev/stand-in/client";
-import { handleRequest } from "../../dev/stand-in/handle-request";
 import { advanceTime, pressButton, renderApp, signIn } from "./support/renderApp";
+import { StandInDriver } from "./support/standInDriver";
 
 jest.mock("expo-print", () => ({
   printAsync: jest.fn(),
@@ -19,27 +18,18 @@ jest.mock("expo-sharing", () => ({ shareAsync: jest.fn() }));
 
 /** Signs Aïcha in to a session in which she holds 40 of one product. */
 async function renderSession({ isEnded = false, businessName = "Carrefour" } = {}) {
-  const standIn = createStandIn();
-  const { shop } = standIn;
-  shop.settings.businessName = businessName;
-  await renderApp({ standIn });
-  const { username, pin } = LOGINS.aicha;
-  const { token } = shop.issueToken(shop.verifyPin(username, pin));
-  const sessionId = createId();
-
-  async function sendCount(route, id) {
-    const now = shop.getTime();
-    const counts = [{ productId: shop.listProducts("bakery")[0].id, qty: 40 }];
-    const body = { id, counts, pin, deviceId: "test", seq: 1, recordedAt: now, sentAt: now };
-    handleRequest(shop, token, route, { params: { id: sessionId }, body });
-    await advanceTime();
-  }
-
-  await sendCount("openSession", sessionId);
-  if (isEnded) await sendCount("endSession", createId());
+  const standIn = await renderApp();
+  standIn.shop.settings.businessName = businessName;
+  const driver = new StandInDriver(standIn.shop);
+  const session = await driver.openSession(
+    driver.staff.aicha,
+    { Baguette: 40 },
+    { minutesAgo: 60 },
+  );
+  if (isEnded) await driver.endSession(session, { Baguette: 40 });
   await signIn(LOGINS.aicha);
   await advanceTime();
-  return { ...standIn, sessionId };
+  return { ...standIn, sessionId: session.id };
 }
 
 async function openSlipDialog(businessName?: string) {
@@ -88,4 +78,43 @@ it("does not offer to discard takings that a slow server is still receiving", as
   await pressButton("Back");
   expect(screen.queryByText("Leave without saving?")).toBeNull();
   expect(screen.getByTestId("home-collected")).toHaveTextContent("500");
+});
+
+describe("the draft takings of an unsigned change of service", () => {
+  let shop;
+
+  beforeEach(async () => {
+    const standIn = await renderSession();
+    const { switches } = standIn;
+    shop = standIn.shop;
+    act(() => switches.setState({ offline: true }));
+    await pressButton("Hand over");
+    await advanceTime(1_000);
+    fireEvent.press(screen.getByTestId("count-key-7"));
+    fireEvent.press(screen.getByTestId("count-key-next"));
+    await pressButton("My takings are all in");
+    await pressButton("Pass the phone to the next seller");
+    await pressButton("Brice");
+    fireEvent.press(screen.getByTestId("count-confirm"));
+    await pressButton("Start serving, sign later");
+    await typeTakings("900");
+    await pressButton("Save takings");
+    act(signOut);
+    switches.setState({ offline: false });
+    await advanceTime(2_000);
+  });
+
+  it("are shown to the incoming seller after their own sign-in", async () => {
+    await signIn(LOGINS.brice);
+    await advanceTime();
+    expect(screen.getByTestId("draft-takings-total")).toHaveTextContent("900");
+  });
+
+  it("are hidden from a third seller of the section", async () => {
+    shop.listAccounts().find(({ username }) => username === "didier").section = "bakery";
+    await signIn(LOGINS.didier);
+    await advanceTime();
+    expect(screen.getByTestId("next-step")).toBeOnTheScreen();
+    expect(screen.queryByText(/900/)).toBeNull();
+  });
 });

@@ -19,7 +19,10 @@ export interface UnsignedChange {
   savePayment: (content: WriteContent<"recordPayment">) => Promise<void>;
 }
 
-/** The change of service whose incoming seller has counted and is serving, but has not signed. */
+/**
+ * The change of service whose incoming seller has counted and is serving, but has not signed. Null
+ * for any user but its two sellers.
+ */
 export function useUnsignedChange(): UnsignedChange | null {
   const { context } = useCountContext();
   const { getStaffName } = useShop();
@@ -29,6 +32,7 @@ export function useUnsignedChange(): UnsignedChange | null {
     const { account, timeline, change } = context;
     const { incoming, incomingSellerId } = change;
     if (!incoming || !incomingSellerId) return null;
+    if (account.id !== incomingSellerId && account.id !== change.outgoingSellerId) return null;
     if (account.id === incomingSellerId && isIncomingBooked(timeline, change)) return null;
     return {
       incomingSellerName: getStaffName(incomingSellerId),
