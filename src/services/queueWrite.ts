@@ -6,6 +6,7 @@ import { convertToServerTime } from "@/stores/serverStore";
 
 import { createDomainError } from "./api/apiClient";
 import type { AppServices } from "./appServices";
+import type { SheetDraft } from "./count/sheetDraft";
 import type { NewEntry, Outbox } from "./outbox/outbox";
 import { queryKeys } from "./queries/apiQueries";
 import { assertWriteAllowed, clampToNewestRecord, getOverlaidTimeline } from "./sectionTimeline";
@@ -22,6 +23,11 @@ export interface QueueWriteInput {
    * show, instead of staying in the outbox.
    */
   awaitVerdict?: boolean;
+  /**
+   * The sheet that `write` was made from. It leaves storage as soon as `write` is stored, so that a
+   * restart during the wait does not offer the same figures again. A refusal restores it.
+   */
+  draft?: SheetDraft | null;
 }
 
 export type QueueWriteResult = "accepted" | "pending";
@@ -51,7 +57,7 @@ export async function queueWrite(
   if (!account) throw new DomainError("unauthenticated", "queueWrite requires a signed-in user");
 
   const outbox = services.getOutbox();
-  const { write, section, recordedAt = new Date().toISOString() } = input;
+  const { write, section, draft, recordedAt = new Date().toISOString() } = input;
   const actor = {
     id: account.id,
     name: account.name,
@@ -75,5 +81,11 @@ export async function queueWrite(
   }
 
   await outbox.enqueue(entry);
-  return input.awaitVerdict ? waitForVerdict(outbox, write.body.id) : "pending";
+  draft?.removeStoredCopy();
+  try {
+    return input.awaitVerdict ? await waitForVerdict(outbox, write.body.id) : "pending";
+  } catch (error) {
+    draft?.restoreStoredCopy();
+    throw error;
+  }
 }

@@ -84,8 +84,18 @@ export class SheetDraft {
     this.updateState({ cursorId: productId, wasLineBlank: !this.entries.has(productId) });
   }
 
-  clear(): void {
+  /** Keeps the figures in memory, from which `restoreStoredCopy` writes them again. */
+  removeStoredCopy(): void {
     for (const segment of [STATE_SEGMENT, ...this.entries.keys()]) this.persistValue(segment, null);
+  }
+
+  restoreStoredCopy(): void {
+    for (const [productId, entry] of this.entries) this.persistValue(productId, entry);
+    this.persistValue(STATE_SEGMENT, this.state);
+  }
+
+  clear(): void {
+    this.removeStoredCopy();
     this.entries.clear();
     this.state = EMPTY_STATE;
     this.isEditing = false;

@@ -6,6 +6,7 @@ import { Button, Notice, Screen } from "@/components/ui";
 import { createId, useQueueWrite } from "@/hooks/api";
 import { useErrorMessage } from "@/hooks/useErrorMessage";
 import { useHardwareBack } from "@/hooks/useHardwareBack";
+import type { SheetDraft } from "@/services/count/sheetDraft";
 
 import type { RecordedType } from "../movementTypes";
 import { ReturnReasonField } from "../ReturnReasonField";
@@ -16,6 +17,7 @@ interface MovementConfirmationProps {
   type: RecordedType;
   timeline: Timeline;
   lines: QuantityLine[];
+  draft: SheetDraft | null;
   onBack: () => void;
   onSaved: (movementId: string) => void;
 }
@@ -24,6 +26,7 @@ export function MovementConfirmation({
   type,
   timeline,
   lines,
+  draft,
   onBack,
   onSaved,
 }: MovementConfirmationProps): ReactElement {
@@ -47,7 +50,8 @@ export function MovementConfirmation({
     setErrorMessage(null);
     try {
       const body = { id, type, section, lines, reason };
-      await queueWrite({ write: { route: "recordMovement", body }, section, awaitVerdict: true });
+      const write = { route: "recordMovement", body } as const;
+      await queueWrite({ write, section, draft, awaitVerdict: true });
       onSaved(id);
     } catch (error) {
       setErrorMessage(getErrorMessage(error));

@@ -44,6 +44,7 @@ function MovementSteps({ type, section }: { type: RecordedType; section: Section
         type={type}
         timeline={timeline}
         lines={lines}
+        draft={draft}
         onBack={() => setLines(null)}
         onSaved={showResult}
       />
