@@ -1,4 +1,4 @@
-import { createMemoryStorage } from "../support/testPhone";
+import { createMemoryStorage } from "../../../dev/support/memory-storage";
 
 export function createStorage() {
   const storage = createMemoryStorage();

@@ -6,7 +6,6 @@ import { createManualClock, TestPhone } from "./testPhone";
 
 /** Provides an empty shop, and a phone that is offline with nobody signed in. */
 export const it = test.extend({
-  // eslint-disable-next-line no-empty-pattern -- Vitest requires a destructured first parameter.
   clock: ({}, provide) => provide(createManualClock()),
   shop: ({ clock }, provide) => provide(new StandInShop("shop", clock)),
   standIn: ({ shop }, provide) => provide(createStandIn(shop)),

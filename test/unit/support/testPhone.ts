@@ -3,16 +3,7 @@ import { randomUUID } from "node:crypto";
 import { UnreachableError } from "@/services/api/apiClient";
 import { Outbox } from "@/services/outbox/outbox";
 
-export function createMemoryStorage() {
-  const values = new Map<string, string>();
-  return {
-    values,
-    getAllKeys: async () => [...values.keys()],
-    getItem: async (key) => values.get(key) ?? null,
-    setItem: async (key, value) => void values.set(key, value),
-    removeItem: async (key) => void values.delete(key),
-  };
-}
+import { createMemoryStorage } from "../../../dev/support/memory-storage";
 
 export function createManualClock() {
   let time = Date.parse("2027-01-07T05:00:00Z");
