@@ -1,15 +1,14 @@
-import type { Page } from "@playwright/test";
+import { expectAccessible } from "./support/accessibility";
+import { getButton, getPinField, openTab, pressButton, submitPin } from "./support/controls";
 import { enterQuantities, getLine } from "./support/count";
-import { expect, signIn, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 import {
   confirmLines,
   correctLine,
   countOutgoing,
   expectOnDuty,
-  getButton,
   getLatestSession,
   passPhone,
-  pressButton,
   signCount,
 } from "./support/handover";
 import {
@@ -19,21 +18,15 @@ import {
   recordReceipt,
 } from "./support/movements";
 import { getBanner, stopServer } from "./support/outage";
-import { getStockQuantity } from "./support/seller";
+import { getStockQuantity } from "./support/stock";
 import { recordTakings } from "./support/takings";
-
-async function submitSignIn(page: Page, pin: string) {
-  await page.getByLabel("PIN", { exact: true }).fill(pin);
-  await pressButton(page, "Sign in");
-  await expect(page.getByLabel("PIN", { exact: true })).toBeEmpty();
-}
 
 test("a fresh server shows First-run setup, then an empty dashboard", async ({ openPhone }) => {
   const page = await openPhone();
   await page.getByLabel("Business name").fill("Au Bon Pain");
   await page.getByLabel("Your name").fill("Pauline");
   await page.getByLabel("Username").fill("pauline");
-  await page.getByLabel("PIN", { exact: true }).fill("2580");
+  await getPinField(page).fill("2580");
   await page.getByLabel("Confirm PIN").fill("2580");
   await pressButton(page, "Create the shop");
 
@@ -48,7 +41,7 @@ test("a fresh server shows First-run setup, then an empty dashboard", async ({ o
 
 test("a new bakery seller with PIN 1234 sees only seller screens", async ({ staff, openPhone }) => {
   const ownerPage = await openPhone(staff.owner);
-  await ownerPage.getByRole("tab", { name: "Users" }).click();
+  await openTab(ownerPage, "Users");
   await pressButton(ownerPage, "Add a user");
   await ownerPage.getByLabel("Name", { exact: true }).fill("Nadège");
   await ownerPage.getByLabel("Username").fill("nadege");
@@ -118,7 +111,9 @@ test("10 + 50 − 5 − 15 at 150 is 40 sold, 6,000 expected and 500 short", asy
   await pressButton(clerkPage, "Done");
   await openMovementSheet(clerkPage, "return");
   await fillMovementSheet(clerkPage, { Baguette: 5 });
+  await expect(getButton(clerkPage, "Save return")).toBeDisabled();
   await clerkPage.getByLabel("Reason").selectOption("Unsold");
+  await expectAccessible(clerkPage);
   await pressButton(clerkPage, "Save return");
   await expect(getStockQuantity(page, "Baguette")).toHaveText("55");
 
@@ -200,13 +195,20 @@ test("a receipt with the server off is 1 pending change, and syncs on reconnecti
 });
 
 test("a sixth PIN within five minutes of five wrong ones finds the account locked", async ({
+  server,
   staff,
   openPhone,
 }) => {
+  // The countdown must follow the server's clock, and not the device's.
+  await server.setClockOffset(3 * 3_600_000);
   const page = await openPhone();
   await page.getByLabel("Username").fill(staff.aicha.username);
-  for (let attempt = 0; attempt < 5; attempt++) await submitSignIn(page, "0000");
-  await submitSignIn(page, staff.aicha.pin);
+  for (let attempt = 0; attempt < 5; attempt++) {
+    await submitPin(page, "0000", "Sign in");
+    await expect(getPinField(page)).toBeEmpty();
+  }
+  await submitPin(page, staff.aicha.pin, "Sign in");
 
-  await expect(page.getByText(/Account locked/)).toBeVisible();
+  await expect(page.getByText(/Account locked\..*Try again in 4:5\d/)).toBeVisible();
+  await expectAccessible(page);
 });

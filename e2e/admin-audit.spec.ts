@@ -1,7 +1,7 @@
 import { addDays, getShopTime } from "@fournil/domain";
 import dayjs from "dayjs";
 import { expectAccessible } from "./support/accessibility";
-import { openMoreLink, pressButton } from "./support/admin";
+import { openMoreLink, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("the owner reads and filters the audit log", async ({ shop, staff, openPhone }) => {

@@ -1,5 +1,6 @@
 import { LOGINS } from "../dev/demo/logins";
 import { expectAccessible } from "./support/accessibility";
+import { getButton, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("a new shop's dashboard is empty and guides the owner", async ({ shop, openPhone }) => {
@@ -8,11 +9,11 @@ test("a new shop's dashboard is empty and guides the owner", async ({ shop, open
   await expect(page.getByTestId("total-received")).toHaveText("Received0");
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: /Add your products/ }).click();
+  await pressButton(page, /Add your products/);
   await expect(page).toHaveURL(/admin\/products/);
-  await page.getByRole("tab", { name: "Dashboard" }).click();
+  await openTab(page, "Dashboard");
   await shop.createProduct("Baguette", "bakery", 150);
-  await expect(page.getByRole("button", { name: /Add your products/ })).toContainText("Done");
+  await expect(getButton(page, /Add your products/)).toContainText("Done");
   await shop.createUser(LOGINS.aicha);
   await expect(page.getByTestId("setup-guide")).toBeHidden();
 });
@@ -100,7 +101,7 @@ test.describe("over two days", () => {
 
     await page.getByRole("radio", { name: "7 days" }).click();
     await page.getByRole("radio", { name: "Dates" }).click();
-    await page.getByRole("button", { name: "Apply" }).click();
+    await pressButton(page, "Apply");
     await expect(page.getByRole("radio", { name: "Dates" })).toBeChecked();
     await expect(totals).toHaveText([
       "Received80",

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import writeXlsxFile from "write-excel-file/node";
 import { expectAccessible } from "./support/accessibility";
-import { openMoreLink, pressButton } from "./support/admin";
+import { openMoreLink, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 const PRICE_LIST = `Tarif de mars
@@ -15,7 +15,7 @@ Jus de bissap;500;Boissons
 
 async function selectFile(page: Page, name: string, buffer: Buffer) {
   const fileChooser = page.waitForEvent("filechooser");
-  await page.getByRole("button", { name: /^Choose (a|another) file$/ }).click();
+  await pressButton(page, /^Choose (a|another) file$/);
   await (await fileChooser).setFiles({ name, buffer, mimeType: "application/octet-stream" });
 }
 

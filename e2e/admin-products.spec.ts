@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 import type { Page } from "@playwright/test";
 import { LOGINS } from "../dev/demo/logins";
 import { expectAccessible } from "./support/accessibility";
-import { openAdminTab, pressButton } from "./support/admin";
+import { openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 function getProductRow(page: Page, name: string) {
@@ -17,7 +17,7 @@ async function fillProduct(page: Page, name: string, price: string) {
 test("the owner adds the first products", async ({ shop, openPhone }) => {
   await shop.setUpShop(LOGINS.owner, { businessName: "Fournil" });
   const page = await openPhone(LOGINS.owner);
-  await openAdminTab(page, "Products");
+  await openTab(page, "Products");
   await expect(page.getByText("Add your first product", { exact: true })).toBeVisible();
 
   await pressButton(page, "Add a product");
@@ -45,7 +45,7 @@ test("the owner edits a product beside a list of 1,180", async ({ shop, staff, o
   await shop.call(staff.owner, "importProducts", { body: { products } });
   await shop.recordReceipt({ Baguette: 10 });
   const page = await openPhone(staff.owner, { viewport: { width: 1280, height: 800 } });
-  await openAdminTab(page, "Products");
+  await openTab(page, "Products");
 
   await test.step("the list is virtualized", async () => {
     await expect(getProductRow(page, "Baguette")).toBeVisible();
@@ -88,7 +88,7 @@ test("the owner edits a product beside a list of 1,180", async ({ shop, staff, o
 
 test("the owner arranges the shelf order", async ({ staff, openPhone }) => {
   const page = await openPhone(staff.owner);
-  await openAdminTab(page, "Products");
+  await openTab(page, "Products");
   await pressButton(page, "Shelf order");
   const rows = page.getByRole("checkbox");
 

@@ -1,17 +1,7 @@
-import type { Page } from "@playwright/test";
 import readExcelFile from "read-excel-file/node";
 import { expectAccessible } from "./support/accessibility";
+import { openMoreLink, pressButton, printDocument } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-
-async function openReport(page: Page, name: string) {
-  await page.getByRole("tab", { name: "More" }).click();
-  await page.getByRole("button", { name }).click();
-}
-
-async function printPage(page: Page) {
-  await page.getByRole("button", { name: "Print", exact: true }).click();
-  return page.frameLocator("#print-frame");
-}
 
 test.beforeEach(async ({ shop, staff }) => {
   const first = await shop.openSession(staff.aicha, { Baguette: 10 });
@@ -23,10 +13,10 @@ test.beforeEach(async ({ shop, staff }) => {
 
 test("the trace shows where a product's units went missing", async ({ staff, openPhone }) => {
   const page = await openPhone(staff.owner);
-  await openReport(page, "Trace a loss");
+  await openMoreLink(page, "Trace a loss");
   await page.getByRole("textbox", { name: "Search" }).fill("bague");
   await expectAccessible(page);
-  await page.getByRole("button", { name: /Baguette/ }).click();
+  await pressButton(page, /Baguette/);
 
   await expect(page.getByTestId("trace-entry")).toHaveText([
     /^Incoming count: 10.*Aïcha.*10\+10$/s,
@@ -63,14 +53,14 @@ test("a seller's statement prints shortfalls, excused amounts and surpluses apar
   await shop.endSession(third, { Baguette: 3 });
 
   const page = await openPhone(staff.owner);
-  await openReport(page, "Monthly statement");
+  await openMoreLink(page, "Monthly statement");
   await page.getByRole("combobox", { name: "Salesperson" }).selectOption({ label: "Mireille" });
   await expect(page.getByText("No session this month")).toBeVisible();
   await page.getByRole("combobox", { name: "Salesperson" }).selectOption({ label: "Aïcha" });
   await expect(page.getByTestId("statement-session")).toHaveText([/500\sshort/, /200\ssurplus/]);
   await expectAccessible(page);
 
-  const printout = await printPage(page);
+  const printout = await printDocument(page, "Print");
   await expect(printout.locator(".sessions tbody tr")).toHaveText([
     /6,000\s+5,500\s+500\s+150\s+–/,
     /1,500\s+1,700\s+–\s+–\s+200/,
@@ -93,12 +83,12 @@ test("the blank count sheet prints a section's active products with their prices
   await shop.createProduct("Bûche", "pastry", 9_000);
   await shop.updateProduct("Bûche", { active: false });
   const page = await openPhone(staff.owner);
-  await openReport(page, "Blank count sheet");
+  await openMoreLink(page, "Blank count sheet");
   await expect(page.getByRole("heading", { name: "3 products" })).toBeVisible();
   await page.getByRole("radio", { name: "Pastry" }).click();
   await expectAccessible(page);
 
-  const printout = await printPage(page);
+  const printout = await printDocument(page, "Print");
 
   await expect(printout.locator("tbody tr:has(.number)")).toHaveText([
     "Croissant 450",
@@ -112,7 +102,7 @@ test("the export downloads a workbook, and says when it cannot", async ({
   openPhone,
 }) => {
   const page = await openPhone(staff.owner);
-  await openReport(page, "Export");
+  await openMoreLink(page, "Export");
   const exportButton = page.getByRole("button", { name: "Export to Excel" });
   await expect(exportButton).toBeVisible();
   await expectAccessible(page);

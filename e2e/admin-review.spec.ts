@@ -1,8 +1,9 @@
 import { formatShortSeal } from "@fournil/domain";
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
+import { getButton, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { fillMovementSheet, getButton, getMovementRow } from "./support/movements";
+import { fillMovementSheet, getMovementRow } from "./support/movements";
 import { fillTakings } from "./support/takings";
 
 const WIDE_SCREEN = { viewport: { width: 1280, height: 800 } };
@@ -11,17 +12,13 @@ function getSessionRow(page: Page, sellerName: string) {
   return page.getByTestId("session-row").filter({ hasText: sellerName });
 }
 
-async function openSessionList(page: Page) {
-  await page.getByRole("tab", { name: "Sessions" }).click();
-}
-
 async function openReview(page: Page, sellerName: string) {
-  await openSessionList(page);
+  await openTab(page, "Sessions");
   await getSessionRow(page, sellerName).click();
 }
 
 async function submitDialog(page: Page, buttonName: string) {
-  await getButton(page.getByRole("dialog"), buttonName).click();
+  await pressButton(page.getByRole("dialog"), buttonName);
   await expect(page.getByRole("dialog")).toBeHidden();
 }
 
@@ -40,7 +37,7 @@ test("a dispute is ruled on, then the session is validated and closed", async ({
   await shop.handOver(session, staff.brice, { Baguette: 15 }, { Baguette: 13 });
   const page = await openPhone(staff.owner);
 
-  await openSessionList(page);
+  await openTab(page, "Sessions");
   await expect(getSessionRow(page, "Aïcha")).toContainText("1 dispute");
   await expectAccessible(page);
   await getSessionRow(page, "Aïcha").click();
@@ -48,21 +45,21 @@ test("a dispute is ruled on, then the session is validated and closed", async ({
   await expect(getButton(page, "Validate")).toBeDisabled();
   await expectAccessible(page);
 
-  await getButton(page, "Brice, 13 Costs Aïcha 300").click();
+  await pressButton(page, "Brice, 13 Costs Aïcha 300");
   await expect(page.getByTestId("outgoing-cost")).toContainText("+300 FCFA");
   await submitDialog(page, "Save ruling");
   await expect(page.getByTestId("review-shortfall")).toHaveText("Shortfall800");
-  await getButton(page, /^Shop’s loss/).click();
+  await pressButton(page, /^Shop’s loss/);
   await submitDialog(page, "Save ruling");
   await expect(page.getByTestId("review-shortfall")).toHaveText("Shortfall500");
 
-  await getButton(page, "Validate").click();
+  await pressButton(page, "Validate");
   await expect(page.getByTestId("collected-card")).toContainText("Cash4,500Orange Money1,000");
   await page.getByRole("checkbox", { name: "I have received 5,500 FCFA" }).click();
   await submitDialog(page, "Validate");
-  await getButton(page, "Close").click();
+  await pressButton(page, "Close");
   await page.getByLabel("PIN").fill("0000");
-  await getButton(page.getByRole("dialog"), "Close").click();
+  await pressButton(page.getByRole("dialog"), "Close");
   await expect(page.getByText("Wrong PIN.")).toBeVisible();
   await page.getByLabel("PIN").fill(staff.owner.pin);
   await submitDialog(page, "Close");
@@ -83,11 +80,11 @@ test("one figure replaces both counts when both sellers were wrong", async ({
   const page = await openPhone(staff.owner, WIDE_SCREEN);
   await openReview(page, "Aïcha");
 
-  await getButton(page, "Both were wrong").click();
+  await pressButton(page, "Both were wrong");
   await page.getByLabel("Right outgoing count").fill("14");
   await page.getByLabel("Note").fill("Recounted together");
-  await getButton(page, "Cancel").click();
-  await getButton(page, "Keep editing").click();
+  await pressButton(page, "Cancel");
+  await pressButton(page, "Keep editing");
   await submitDialog(page, "Save correction");
 
   await expect(page.getByTestId("line-row")).toContainText("Signed 15 going out");
@@ -114,7 +111,7 @@ test("each correction of a handed-over session changes its figures", async ({
 
   await test.step("uphold a delivery query", async () => {
     await expect(page.getByText("Answer the delivery query to validate")).toBeVisible();
-    await getButton(page, "Uphold: 180").click();
+    await pressButton(page, "Uphold: 180");
     await submitDialog(page, "Confirm");
     await expect(expectedTile).toContainText("24,000");
   });
@@ -138,28 +135,28 @@ test("each correction of a handed-over session changes its figures", async ({
 
   await test.step("add a forgotten return", async () => {
     await selectSegment(page, "Movements");
-    await getButton(page, "Add a forgotten return").click();
+    await pressButton(page, "Add a forgotten return");
     await fillMovementSheet(page, { Baguette: 12 });
     await page.getByLabel("Reason").selectOption("Damaged");
     await page.getByLabel("Note").fill("Dropped tray");
     await expectAccessible(page);
-    await getButton(page, "Save return").click();
+    await pressButton(page, "Save return");
     await expect(getMovementRow(page, "12 Baguette")).toContainText("Damaged");
     await expect(expectedTile).toContainText("13,800");
   });
 
   await test.step("add takings", async () => {
     await selectSegment(page, "Takings");
-    await getButton(page, "Add takings").click();
+    await pressButton(page, "Add takings");
     await fillTakings(page, { amount: 13_000 });
     await expect(page.getByTestId("review-shortfall")).toHaveText("Shortfall800");
   });
 
   await test.step("excuse part of the shortfall", async () => {
-    await getButton(page, "Excuse part of the shortfall").click();
+    await pressButton(page, "Excuse part of the shortfall");
     await page.getByLabel("Amount").fill("900");
     await page.getByLabel("Reason").selectOption("Credit sale");
-    await getButton(page, "Save").click();
+    await pressButton(page, "Save");
     await expect(page.getByText("At most 800 FCFA can be excused.")).toBeVisible();
     await page.getByLabel("Amount").fill("300");
     await submitDialog(page, "Save");
@@ -168,7 +165,7 @@ test("each correction of a handed-over session changes its figures", async ({
   });
 
   await test.step("withdraw the excused amount", async () => {
-    await getButton(page, /^Credit sale/).click();
+    await pressButton(page, /^Credit sale/);
     await page.getByLabel("Amount", { exact: true }).fill("0");
     await submitDialog(page, "Save");
     await expect(page.getByTestId("review-excused")).toBeHidden();
@@ -190,14 +187,14 @@ test("a refused receipt is booked after reopening, and its warning must be accep
   await page.goto(`/app/admin/session/${session.id}`);
 
   await expect(page.getByTestId("refused-entry-card")).toContainText("100 Baguette");
-  await getButton(page, "Reopen").click();
+  await pressButton(page, "Reopen");
   await submitDialog(page, "Reopen");
-  await getButton(page, "Book it").click();
+  await pressButton(page, "Book it");
   await submitDialog(page, "Book it");
   await expect(page.getByTestId("refused-entry-card")).toBeHidden();
   await expect(page.getByTestId("review-expected")).toContainText("16,500");
 
-  await getButton(page, "Validate").click();
+  await pressButton(page, "Validate");
   await page.getByRole("checkbox", { name: "I have received" }).click();
   await expect(getButton(page.getByRole("dialog"), "Validate")).toBeDisabled();
   await page.getByRole("checkbox", { name: /Late movement.*Baguette/ }).click();
@@ -220,7 +217,7 @@ test("an entry that a closed session refused can only be dismissed", async ({
   const card = page.getByTestId("refused-entry-card");
 
   await expect(card.getByRole("button")).toHaveText(["Leave it out"]);
-  await getButton(card, "Leave it out").click();
+  await pressButton(card, "Leave it out");
   await submitDialog(page, "Confirm");
 
   await expect(card).toBeHidden();
@@ -241,12 +238,12 @@ test("sessions with no warning are closed together with one PIN", async ({
   await shop.endSession(withCountError, { Croissant: 3 });
   const page = await openPhone(staff.owner);
 
-  await openSessionList(page);
-  await getButton(page, /^2 sessions need no decision/).click();
+  await openTab(page, "Sessions");
+  await pressButton(page, /^2 sessions need no decision/);
   await expect(page.getByText("Nobody has recounted the 5 items")).toBeVisible();
   await expect(page.getByText("Samuel’s phone has not been heard from")).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, "Validate and close 2 sessions").click();
+  await pressButton(page, "Validate and close 2 sessions");
   await expect(page.getByTestId("collected-card")).toContainText("Total4,500 FCFA");
   await page.getByLabel("PIN").fill(staff.owner.pin);
   await submitDialog(page, "Close");
@@ -270,7 +267,7 @@ test("an open session shows its waiting handover and its awaited quick count", a
   await page.goto(`/app/admin/sessions?sellerId=${staff.aicha.id}`);
   await expect(page.getByTestId("session-row")).toHaveText([/^Aïcha/]);
   await getSessionRow(page, "Aïcha").click();
-  await getButton(page, "Cancel the handover").click();
+  await pressButton(page, "Cancel the handover");
   await submitDialog(page, "Cancel it");
 
   await expect(page.getByText("A quick count is awaited.")).toBeVisible();

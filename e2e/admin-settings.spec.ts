@@ -1,12 +1,12 @@
 import { LOGINS } from "../dev/demo/logins";
 import { expectAccessible } from "./support/accessibility";
-import { openAdminTab, openMoreLink, pressButton } from "./support/admin";
+import { openMoreLink, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test("the owner changes the settings", async ({ shop, openPhone }) => {
   await shop.setUpShop(LOGINS.owner, { businessName: "Fournil" });
   const page = await openPhone(LOGINS.owner);
-  await openAdminTab(page, "More");
+  await openTab(page, "More");
   await expectAccessible(page);
   await openMoreLink(page, "Settings");
 

@@ -3,6 +3,7 @@ import { join } from "node:path";
 import { formatShortSeal } from "@fournil/domain";
 import { runSql } from "../dev/support/databases";
 import { expectAccessible } from "./support/accessibility";
+import { getPinField, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 
 test.describe("on a server that starts three days in the past", () => {
@@ -19,8 +20,8 @@ test.describe("on a server that starts three days in the past", () => {
     await server.setClockOffset(0);
     const page = await openPhone(owner);
 
-    await page.getByRole("button", { name: /^No backup since/ }).click();
-    await page.getByRole("button", { name: "Back up now", exact: true }).click();
+    await pressButton(page, /^No backup since/);
+    await pressButton(page, "Back up now");
     await expect(page.getByText("2 backups")).toBeVisible();
     await expect(page.getByText(/^No backup since/)).toHaveCount(0);
     await expectAccessible(page);
@@ -29,7 +30,7 @@ test.describe("on a server that starts three days in the past", () => {
       .getByRole("button", { name: /^Download the backup of/ })
       .first()
       .click();
-    const pinField = page.getByLabel("PIN", { exact: true });
+    const pinField = getPinField(page);
     await pinField.fill("0000");
     await pinField.press("Enter");
     await expect(page.getByText(/^Wrong/)).toBeVisible();
@@ -47,7 +48,7 @@ test.describe("on a server that starts three days in the past", () => {
   }) => {
     const page = await openPhone(staff.owner);
 
-    await page.getByRole("button", { name: /clock is 3 days behind this device/ }).click();
+    await pressButton(page, /clock is 3 days behind this device/);
 
     await expect(page.getByText(/^sudo timedatectl set-time "[\d :-]+ UTC"$/)).toBeVisible();
     const address = `127.0.0.1:${server.port}`;
@@ -82,10 +83,10 @@ test("Verify records names a session edited with the triggers off", async ({
     database.url,
     "alter table payments disable trigger user; update payments set amount = 1500",
   );
-  await page.getByRole("button", { name: "Verify again" }).click();
+  await pressButton(page, "Verify again");
   await expect(page.getByText("This session was changed after it was closed")).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: /^Aïcha · Bakery/ }).click();
+  await pressButton(page, /^Aïcha · Bakery/);
   await expect(page).toHaveURL(`/app/admin/session/${session.id}`);
 });

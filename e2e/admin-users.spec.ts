@@ -1,15 +1,10 @@
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
-import { openAdminTab, pressButton } from "./support/admin";
-import { expect, test } from "./support/fixtures";
+import { openTab, pressButton, submitPin } from "./support/controls";
+import { expect, signIn, test } from "./support/fixtures";
 
 function getUserRow(page: Page, name: string) {
   return page.getByTestId("user-list").getByRole("button", { name });
-}
-
-async function submitAdminPin(page: Page, pin: string) {
-  await page.getByRole("dialog").getByLabel("PIN", { exact: true }).fill(pin);
-  await pressButton(page, "Confirm");
 }
 
 async function confirmAction(page: Page, name: string) {
@@ -24,7 +19,7 @@ test("the owner creates a seller, then makes them an administrator", async ({
 }) => {
   const credentials = { username: "nadege", pin: "1234" };
   const page = await openPhone(staff.owner);
-  await openAdminTab(page, "Users");
+  await openTab(page, "Users");
   await expectAccessible(page);
   await pressButton(page, "Add a user");
 
@@ -55,9 +50,9 @@ test("the owner creates a seller, then makes them an administrator", async ({
     await getUserRow(page, "Nadège").click();
     await page.getByLabel("Role").selectOption("Administrator");
     await pressButton(page, "Save");
-    await submitAdminPin(page, "0000");
+    await submitPin(page.getByRole("dialog"), "0000", "Confirm");
     await expect(page.getByText("Wrong PIN.")).toBeVisible();
-    await submitAdminPin(page, staff.owner.pin);
+    await submitPin(page.getByRole("dialog"), staff.owner.pin, "Confirm");
     await expect(getUserRow(page, "Nadège")).toContainText("Administrator");
   });
 });
@@ -66,7 +61,7 @@ test("the owner controls a seller's access", async ({ shop, staff, openPhone }) 
   const signInBrice = (pin: string) => shop.signIn({ ...staff.brice, pin });
   for (let attempt = 0; attempt < 5; attempt++) await expect(signInBrice("0000")).rejects.toThrow();
   const page = await openPhone(staff.owner, { viewport: { width: 1280, height: 800 } });
-  await openAdminTab(page, "Users");
+  await openTab(page, "Users");
   const row = getUserRow(page, "Brice");
   await row.click();
 
@@ -80,7 +75,7 @@ test("the owner controls a seller's access", async ({ shop, staff, openPhone }) 
   await test.step("resetting a PIN", async () => {
     await page.getByLabel("Reset PIN").fill("9876");
     await pressButton(page, "Save");
-    await submitAdminPin(page, staff.owner.pin);
+    await submitPin(page.getByRole("dialog"), staff.owner.pin, "Confirm");
     await expect(page.getByLabel("Reset PIN")).toBeEmpty();
     await expect(signInBrice("9876")).resolves.toHaveProperty("token");
   });

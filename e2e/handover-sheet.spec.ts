@@ -1,4 +1,5 @@
 import { expectAccessible } from "./support/accessibility";
+import { getButton, pressButton } from "./support/controls";
 import {
   enterQuantities,
   findProduct,
@@ -10,7 +11,7 @@ import {
   typeKeys,
 } from "./support/count";
 import { expect, test } from "./support/fixtures";
-import { expectOnDuty, getButton, getLatestSession, pressButton } from "./support/handover";
+import { expectOnDuty, getLatestSession } from "./support/handover";
 
 const STOCK = { Baguette: 200, "Pain de mie": 17, Ficelle: 38 };
 

@@ -1,5 +1,5 @@
-import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
+import { getButton, getPinField, pressButton, printDocument, submitPin } from "./support/controls";
 import { enterQuantities, findProduct, getLine, getSheet } from "./support/count";
 import { expect, test } from "./support/fixtures";
 import {
@@ -7,32 +7,13 @@ import {
   correctLine,
   countOutgoing,
   expectOnDuty,
-  getButton,
   getLatestSession,
   passPhone,
-  pressButton,
   signAsWitness,
   signCount,
-  submitPin,
 } from "./support/handover";
 import { fillTakings } from "./support/takings";
-
-/** Returns the function that reads and resets the number of taps and key presses on `page`. */
-async function createTouchCounter(page: Page) {
-  const counter = await page.evaluateHandle(() => {
-    const state = { touchCount: 0 };
-    for (const type of ["pointerdown", "keydown"]) {
-      addEventListener(type, () => state.touchCount++, { capture: true });
-    }
-    return state;
-  });
-  return () =>
-    counter.evaluate((state) => {
-      const { touchCount } = state;
-      state.touchCount = 0;
-      return touchCount;
-    });
-}
+import { createTouchCounter } from "./support/touch-counter";
 
 test("a handover on one phone shows the result, records the correction and changes the user", async ({
   shop,
@@ -109,8 +90,7 @@ test("a handover on two phones adds a missed product and queries a waiting deliv
       deliveryQueries: [{ bookedQty: 200, claimedQty: 180 }],
     });
   await expect(aichaPhone.getByText("The next seller corrected 1 line.")).toBeVisible();
-  await pressButton(aichaPhone, "Print or share the slip");
-  const slip = aichaPhone.frameLocator("#print-frame").locator("body");
+  const slip = await printDocument(aichaPhone, "Print or share the slip");
   await expect(slip).toContainText(/Aïcha.*Brice/s);
 });
 
@@ -152,7 +132,7 @@ test("a double tap on Sign at closing time ends the session once", async ({
   await countOutgoing(page, [5]);
   await page.getByRole("radio", { name: "Closing time" }).click();
   await pressButton(page, "Sign with my PIN");
-  await page.getByLabel("PIN", { exact: true }).fill(staff.aicha.pin);
+  await getPinField(page).fill(staff.aicha.pin);
   await getButton(page, "Sign").dblclick();
   await pressButton(page, "Done");
 
@@ -172,12 +152,12 @@ test("a wrong or locked PIN loses nothing", async ({ shop, staff, openPhone }) =
 
   await signCount(page, { pin: "0000" });
   await expect(page.getByText("Wrong PIN.")).toBeVisible();
-  for (let attempt = 2; attempt <= 5; attempt++) await submitPin(page, "0000");
-  await submitPin(page, staff.aicha.pin);
+  for (let attempt = 2; attempt <= 5; attempt++) await submitPin(page, "0000", "Sign");
+  await submitPin(page, staff.aicha.pin, "Sign");
   await expect(page.getByText(/Account locked/)).toBeVisible();
 
   await shop.call(shop.admin, "unlockUser", { params: { id: staff.aicha.id } });
-  await submitPin(page, staff.aicha.pin);
+  await submitPin(page, staff.aicha.pin, "Sign");
   await expect(page.getByTestId("result-expected")).toContainText("2,250");
 });
 
@@ -235,7 +215,7 @@ test("a clerk ends the session of a seller who has gone, and sees no money", asy
   await enterQuantities(page, [12]);
   await page.getByRole("radio", { name: "Closing time" }).click();
   await pressButton(page, "Sign as a witness");
-  await submitPin(page, staff.clerk.pin);
+  await submitPin(page, staff.clerk.pin, "Sign");
 
   await expect(page.getByText("Samuel signed for Aïcha.")).toBeVisible();
   await expect(page.getByTestId("signed-screen")).not.toContainText("FCFA");

@@ -1,3 +1,4 @@
+import { getButton, openTab } from "./support/controls";
 import { expect, test } from "./support/fixtures";
 import { stopServer } from "./support/outage";
 
@@ -8,10 +9,10 @@ test("a screen first opened with the server off says so, then fills by itself", 
 }) => {
   const page = await openPhone(staff.owner);
   await stopServer(server, page);
-  await page.getByRole("tab", { name: "Users" }).click();
+  await openTab(page, "Users");
   await expect(page.getByRole("heading", { name: "Users" })).toBeVisible();
   await expect(page.getByText("This needs the shop server").last()).toBeVisible();
 
   await server.start();
-  await expect(page.getByRole("button", { name: /Mireille/ })).toBeVisible();
+  await expect(getButton(page, /Mireille/)).toBeVisible();
 });

@@ -1,10 +1,10 @@
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
+import { openTab, pressButton } from "./support/controls";
 import { getLine, typeKeys } from "./support/count";
 import { expect, test } from "./support/fixtures";
 import {
   fillMovementSheet,
-  getButton,
   getMovementRow,
   openMovementSheet,
   recordReceipt,
@@ -13,15 +13,15 @@ import { dropFirstResponses, getBanner, stopServer } from "./support/outage";
 
 async function receiveBaguettes(page: Page, qty: number) {
   await recordReceipt(page, { Baguette: qty });
-  await getButton(page, "Done").click();
+  await pressButton(page, "Done");
 }
 
 async function returnBaguettes(page: Page, qty: number) {
   await openMovementSheet(page, "return");
   await fillMovementSheet(page, { Baguette: qty });
   await page.getByRole("combobox", { name: "Reason" }).selectOption({ label: "Unsold" });
-  await getButton(page, "Save return").click();
-  await getButton(page, "Done").click();
+  await pressButton(page, "Save return");
+  await pressButton(page, "Done");
 }
 
 test("a receipt and a return made with the server off are pending, then booked", async ({
@@ -76,8 +76,8 @@ test("a pending receipt survives a sign-out and a reload, and is sent as its aut
   const page = await openPhone(staff.clerk);
   await page.route(/\/(movements|status)$/, (route) => route.abort());
   await receiveBaguettes(page, 50);
-  await page.getByRole("tab", { name: "Profile" }).click();
-  await getButton(page, "Sign out").click();
+  await openTab(page, "Profile");
+  await pressButton(page, "Sign out");
   await page.reload();
   await expect(getBanner(page)).toHaveText("Offline · 1 pending change");
 
@@ -108,7 +108,7 @@ test("a late receipt for a closed session is listed with the reason until dismis
   await expect(getBanner(page)).toHaveText("1 refused change");
   await expectAccessible(page);
 
-  await getButton(entry, "Dismiss").click();
-  await getButton(page, "Remove it").click();
+  await pressButton(entry, "Dismiss");
+  await pressButton(page, "Remove it");
   await expect(page.getByText("Nothing is waiting")).toBeVisible();
 });

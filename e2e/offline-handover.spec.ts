@@ -1,6 +1,6 @@
 import type { Page } from "@playwright/test";
-import type { ServerProcess } from "../dev/support/server-process";
 import { expectAccessible } from "./support/accessibility";
+import { pressButton, submitPin } from "./support/controls";
 import { enterQuantities, getActiveLine, getSheet } from "./support/count";
 import { expect, test } from "./support/fixtures";
 import {
@@ -9,27 +9,13 @@ import {
   expectOnDuty,
   getLatestSession,
   passPhone,
-  pressButton,
   signAsWitness,
   signCount,
-  submitPin,
 } from "./support/handover";
-import { stopServer } from "./support/outage";
+import { dropNextResponse, getBanner, stopServer } from "./support/outage";
 import { recordTakings } from "./support/takings";
 
-/** Lets the next request to `pattern` commit on the server, and drops its answer. */
-function dropNextAnswer(server: ServerProcess, page: Page, pattern: string) {
-  return page.route(
-    pattern,
-    async (route) => {
-      await route.fetch({ url: server.url + new URL(route.request().url()).pathname });
-      await route.abort();
-    },
-    { times: 1 },
-  );
-}
-
-/** Cuts off one phone, while the server keeps working for the others. */
+/** Blocks one phone's requests, while the server stays available to the others. */
 function blockLedgerAndOpening(page: Page) {
   return page.route(/\/(ledger|sessions)(\?|$)/, (route) => route.abort());
 }
@@ -123,7 +109,7 @@ test("a closing count from an outage asks only for the missing and the moved lin
   await server.start();
   await shop.recordReceipt({ "Pain de mie": 6 }, { minutesAgo: 30 });
   await shop.recordReceipt({ Ficelle: 10 });
-  await expect(page.getByTestId("offline-banner")).toBeHidden();
+  await expect(getBanner(page)).toBeHidden();
   await pressButton(page, /is not signed yet/);
   await pressButton(page, "My takings are all in");
   await expect(getSheet(page).getByTestId("count-line")).toHaveText([/^Pain de mie/]);
@@ -164,14 +150,14 @@ test("an offline opening that meets an open session becomes a witnessed handover
   await signCount(page, staff.brice);
 
   await expectOnDuty(page, staff.brice);
-  await expect(page.getByTestId("offline-banner")).toBeHidden();
+  await expect(getBanner(page)).toBeHidden();
   await expect
     .poll(() => getLatestSession(shop))
     .toMatchObject({ lines: [{ incoming: 12 }], totals: { collected: 900 } });
   expect((await shop.getSession(outgoing)).lines).toMatchObject([{ outgoing: 12 }]);
 });
 
-test("a dropped answer to either signature books the handover once", async ({
+test("a dropped response to either signature books the handover once", async ({
   server,
   shop,
   staff,
@@ -179,8 +165,8 @@ test("a dropped answer to either signature books the handover once", async ({
 }) => {
   const outgoing = await shop.openSession(staff.aicha, { Baguette: 20 });
   const page = await openPhone(staff.aicha);
-  await dropNextAnswer(server, page, "**/handovers");
-  await dropNextAnswer(server, page, "**/confirm");
+  await dropNextResponse(server, page, "**/handovers");
+  await dropNextResponse(server, page, "**/confirm");
 
   await countOutgoing(page, [12]);
   await signCount(page, staff.aicha);
@@ -189,15 +175,15 @@ test("a dropped answer to either signature books the handover once", async ({
   await confirmLines(page, 1);
   await signCount(page, staff.brice);
   await expect(page.getByText(/which is not answering/)).toBeVisible();
-  await expect(page.getByTestId("offline-banner")).toBeHidden();
-  await submitPin(page, staff.brice.pin);
+  await expect(getBanner(page)).toBeHidden();
+  await submitPin(page, staff.brice.pin, "Sign");
 
   await expectOnDuty(page, staff.brice);
   expect(await getLatestSession(shop)).toMatchObject({ sellerId: staff.brice.id, ordinal: 2 });
   expect((await shop.getSession(outgoing)).handovers).toHaveLength(1);
 });
 
-test("a dropped answer at closing time still shows the result", async ({
+test("a dropped response at closing time still shows the result", async ({
   server,
   shop,
   staff,
@@ -205,7 +191,7 @@ test("a dropped answer at closing time still shows the result", async ({
 }) => {
   await shop.openSession(staff.aicha, { Baguette: 20 });
   const page = await openPhone(staff.aicha);
-  await dropNextAnswer(server, page, "**/end");
+  await dropNextResponse(server, page, "**/end");
 
   await countOutgoing(page, [12]);
   await page.getByRole("radio", { name: "Closing time" }).click();

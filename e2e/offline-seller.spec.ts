@@ -1,9 +1,10 @@
 import type { Page } from "@playwright/test";
+import { getButton, getVisibleElement, openTab, pressButton } from "./support/controls";
 import { enterQuantities, getSheet, typeKeys } from "./support/count";
 import { expect, test } from "./support/fixtures";
-import { getButton, getLatestSession, pressButton } from "./support/handover";
+import { getLatestSession } from "./support/handover";
 import { dropFirstResponses, getBanner, stopServer } from "./support/outage";
-import { getStockQuantity, getVisible } from "./support/seller";
+import { getStockQuantity } from "./support/stock";
 import { recordTakings } from "./support/takings";
 
 const EXPECTED_SESSION = {
@@ -27,8 +28,8 @@ async function startShift(page: Page) {
 
 async function expectHomeFigures(page: Page) {
   await expect(getStockQuantity(page, "Baguette")).toHaveText("12");
-  await expect(getVisible(page, "home-expected")).toContainText("1,200");
-  await expect(getVisible(page, "home-collected")).toContainText("900");
+  await expect(getVisibleElement(page, "home-expected")).toContainText("1,200");
+  await expect(getVisibleElement(page, "home-collected")).toContainText("900");
 }
 
 test("an opening, a quick count and takings made with the server off are pending, then booked", async ({
@@ -45,6 +46,9 @@ test("an opening, a quick count and takings made with the server off are pending
   await expect(getBanner(page)).toHaveText("Offline · 3 pending changes");
   await expect(page.getByText(/not sent yet/)).toBeVisible();
   await expectHomeFigures(page);
+  await openTab(page, "Takings");
+  await expect(page.getByTestId("payment-row")).toHaveText(/900.*Pending/);
+  await openTab(page, "Shelf");
 
   await server.start();
   await expect(page.getByText(/not sent yet/)).toBeHidden();

@@ -1,6 +1,6 @@
 import { expectAccessible } from "./support/accessibility";
+import { openTab, pressButton } from "./support/controls";
 import { expect, signIn, test } from "./support/fixtures";
-import { openTab } from "./support/seller";
 
 test("a seller changes their PIN and the language", async ({ shop, staff, openPhone }) => {
   const page = await openPhone(staff.aicha);
@@ -39,7 +39,7 @@ test("the next user of a phone finds nothing of the last one", async ({
   await openTab(page, "Takings");
   await expect(page.getByTestId("takings-total")).toContainText("4,325");
   await openTab(page, "Profile");
-  await page.getByRole("button", { name: "Sign out" }).click();
+  await pressButton(page, "Sign out");
 
   await signIn(page, staff.brice);
   await expect(page.getByRole("heading", { name: "Hello, Brice" })).toBeVisible();

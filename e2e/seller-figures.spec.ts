@@ -1,8 +1,9 @@
 import type { Page } from "@playwright/test";
+import { getVisibleElement, openTab, pressButton, printDocument } from "./support/controls";
 import { enterQuantities } from "./support/count";
 import { expect, test } from "./support/fixtures";
-import { countOutgoing, pressButton, signCount } from "./support/handover";
-import { getStockQuantity, getVisible, openTab, printSlip } from "./support/seller";
+import { countOutgoing, signCount } from "./support/handover";
+import { getStockQuantity } from "./support/stock";
 import { fillTakings } from "./support/takings";
 
 const getResultFigures = (page: Page) =>
@@ -23,7 +24,7 @@ test("home, the result, the slip and the review show the same figures", async ({
     await shop.updateProduct("Baguette", { unitPrice: 175 });
     await page.getByRole("button", { name: "Baguette now costs 175 FCFA." }).click();
     await enterQuantities(page, [100]);
-    await expect(getVisible(page, "home-expected")).toHaveText("28,500");
+    await expect(getVisibleElement(page, "home-expected")).toHaveText("28,500");
     await expect(page.getByTestId("price-change-notice")).toHaveCount(0);
   });
 
@@ -59,7 +60,7 @@ test("home, the result, the slip and the review show the same figures", async ({
       "Collected39,000 FCFA",
       "700",
     ]);
-    const slip = await printSlip(page);
+    const slip = await printDocument(page, "Print or share the slip");
     await expect(slip.locator("tr.total")).toHaveText([
       "Expected 39,700 FCFA",
       "Collected 39,000 FCFA",
@@ -67,18 +68,20 @@ test("home, the result, the slip and the review show the same figures", async ({
     ]);
     await expect(slip).toContainText(baguetteSum);
     await pressButton(page, "Done");
-    await expect(getVisible(page, "session-row")).toHaveText(/Sold 39,700.*Shortfall 700\sFCFA/);
+    await expect(getVisibleElement(page, "session-row")).toHaveText(
+      /Sold 39,700.*Shortfall 700\sFCFA/,
+    );
   });
 
   await test.step("the administrator's review", async () => {
-    const office = await openPhone(staff.owner);
-    await office.goto(`/app/admin/session/${session.id}`);
-    await expect(office.getByTestId(/^review-(expected|collected|shortfall)$/)).toHaveText([
+    const ownerPage = await openPhone(staff.owner);
+    await ownerPage.goto(`/app/admin/session/${session.id}`);
+    await expect(ownerPage.getByTestId(/^review-(expected|collected|shortfall)$/)).toHaveText([
       "Expected39,700",
       "Collected39,000",
       "Shortfall700",
     ]);
-    await office.getByRole("button", { name: "How this was worked out" }).click();
-    await expect(office.getByTestId("explained-line").first()).toContainText(baguetteSum);
+    await ownerPage.getByRole("button", { name: "How this was worked out" }).click();
+    await expect(ownerPage.getByTestId("explained-line").first()).toContainText(baguetteSum);
   });
 });

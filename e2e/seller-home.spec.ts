@@ -1,13 +1,10 @@
 import { expectAccessible } from "./support/accessibility";
+import { getVisibleElement, pressButton } from "./support/controls";
 import { enterQuantities } from "./support/count";
 import { expect, test } from "./support/fixtures";
-import { getStockQuantity, getStockRow, getVisible, pressBack } from "./support/seller";
+import { getStockQuantity, getStockRow } from "./support/stock";
 
-test("home shows the next step as the section changes hands", async ({
-  shop,
-  staff,
-  openPhone,
-}) => {
+test("home shows the next step in each duty state", async ({ shop, staff, openPhone }) => {
   await shop.endSession(await shop.openSession(staff.brice, { Ficelle: 37 }), { Ficelle: 37 });
   await shop.recordReceipt({ Baguette: 50 });
   const page = await openPhone(staff.aicha);
@@ -63,19 +60,18 @@ test("the stock can be filtered and searched", async ({ shop, staff, openPhone }
   await shop.recordReceipt({ Baguette: 50 });
   const page = await openPhone(staff.aicha);
   const rows = page.getByTestId("stock-row");
-  const chooseFilter = (name: string) => page.getByRole("button", { name, exact: true }).click();
 
   await expect(page.getByText("3 products · 10,000 FCFA")).toBeVisible();
   await expect(rows.first()).toHaveText(/^Baguette\+50150\sFCFA · counted at \d\d:\d\d60$/);
-  await chooseFilter("In stock");
+  await pressButton(page, "In stock");
   await expect(rows).toHaveText([/Baguette/, /Pain brioché/]);
-  await chooseFilter("Sold out");
+  await pressButton(page, "Sold out");
   await expect(rows).toHaveText([/Ficelle.*Sold out/]);
-  await chooseFilter("Just delivered");
+  await pressButton(page, "Just delivered");
   await expect(rows).toHaveText([/Baguette/]);
 
-  await chooseFilter("All");
-  await page.getByRole("button", { name: "Search my stock" }).click();
+  await pressButton(page, "All");
+  await pressButton(page, "Search my stock");
   await page.keyboard.type("BRIOCHE");
   await expect(rows).toHaveText([/Pain brioché/]);
   await page.keyboard.type("x");
@@ -102,14 +98,14 @@ test("a delivery is announced until seen, and can be queried", async ({
 
   await page.getByRole("button", { name: "Query this delivery" }).click();
   await page.getByLabel("How many came?").fill("200");
-  await page.getByRole("button", { name: "Send the query" }).click();
+  await pressButton(page, "Send the query");
   await expect(page.getByText("That is what was booked.")).toBeVisible();
   await page.getByLabel("How many came?").fill("180");
-  await page.getByRole("button", { name: "Send the query" }).click();
+  await pressButton(page, "Send the query");
   await expect(page.getByTestId("delivery-query")).toHaveText(
     "180 came, not 200Waiting for the answer",
   );
-  await pressBack(page);
+  await pressButton(page, "Back");
   await expect(getStockQuantity(page, "Baguette")).toHaveText("205");
   await expect(page.getByTestId(/^(receipt|return)-notice$/)).toHaveCount(0);
 
@@ -125,7 +121,7 @@ test("a delivery is announced until seen, and can be queried", async ({
   );
 });
 
-test("a product's story has a running balance, which a quick count extends", async ({
+test("a product's history has a running balance, which a quick count extends", async ({
   shop,
   staff,
   openPhone,
@@ -144,12 +140,12 @@ test("a product's story has a running balance, which a quick count extends", asy
     /^Returned −5.*Samuel · Damaged/,
   ]);
   await expect(page.getByTestId("story-balance")).toHaveText(["10", "60", "22", "17"]);
-  await expect(getVisible(page, "story-sold")).toHaveText("Sold so far385,700 FCFA");
+  await expect(getVisibleElement(page, "story-sold")).toHaveText("Sold so far385,700 FCFA");
   await expectAccessible(page);
 
-  await page.getByRole("button", { name: "Count this product" }).click();
+  await pressButton(page, "Count this product");
   await enterQuantities(page, [7]);
-  await expect(getVisible(page, "story-balance").last()).toHaveText("7");
-  await pressBack(page);
-  await expect(getVisible(page, "home-expected")).toHaveText("7,200");
+  await expect(getVisibleElement(page, "story-balance").last()).toHaveText("7");
+  await pressButton(page, "Back");
+  await expect(getVisibleElement(page, "home-expected")).toHaveText("7,200");
 });

@@ -1,7 +1,7 @@
 import { formatShortSeal } from "@fournil/domain";
 import { expectAccessible } from "./support/accessibility";
+import { getVisibleElement, openTab, pressButton, printDocument } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getVisible, openTab, pressBack, printSlip } from "./support/seller";
 
 test("the outgoing seller sees a correction, its ruling and the sealed slip", async ({
   shop,
@@ -21,7 +21,7 @@ test("the outgoing seller sees a correction, its ruling and the sealed slip", as
     await expect(disputeRow).toContainText("Aïcha left 15, Brice found 13.Waiting for the ruling");
     await expect(page.getByTestId("result-balance-amount")).toHaveText("500");
     await expectAccessible(page);
-    await pressBack(page);
+    await pressButton(page, "Back");
     await expect(page.getByTestId("session-notice")).toHaveCount(0);
   });
 
@@ -45,14 +45,14 @@ test("the outgoing seller sees a correction, its ruling and the sealed slip", as
       /ruled onBaguettePauline Ngono, .*\d\d:\d\d: “Recounted together”Expected\+300/,
     );
     await expectAccessible(page);
-    await pressBack(page);
+    await pressButton(page, "Back");
   });
 
   await shop.validateSession(session);
   await shop.closeSession(session);
   await test.step("the slip", async () => {
-    await expect(getVisible(page, "session-state")).toHaveText("Closed");
-    const slip = await printSlip(page);
+    await expect(getVisibleElement(page, "session-state")).toHaveText("Closed");
+    const slip = await printDocument(page, "Print or share the slip");
     await expect(slip).toContainText("Outgoing salesperson Aïcha");
     await expect(slip).toContainText("Incoming salesperson Brice");
     await expect(slip).toContainText(formatShortSeal((await shop.getSession(session)).seal));
@@ -78,7 +78,7 @@ test("the month lists a seller's own sessions, with shortfalls and surpluses apa
   const page = await openPhone(staff.aicha);
 
   await openTab(page, "Sessions");
-  await expect(getVisible(page, "session-row")).toHaveText([
+  await expect(getVisibleElement(page, "session-row")).toHaveText([
     /Sold 2,000\sFCFAHanded overSurplus 200\sFCFA1 dispute waiting/,
     /Sold 1,000\sFCFAHanded overShortfall 500\sFCFA$/,
   ]);

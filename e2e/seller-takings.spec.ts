@@ -1,24 +1,24 @@
 import { expectAccessible } from "./support/accessibility";
+import { getButton, getVisibleElement, openTab, pressButton } from "./support/controls";
 import { expect, test } from "./support/fixtures";
-import { getVisible, openTab, pressBack } from "./support/seller";
 import { fillTakings, recordTakings } from "./support/takings";
 
 test("takings are recorded, totalled by method and edited", async ({ shop, staff, openPhone }) => {
   const session = await shop.openSession(staff.aicha, { "Pain de mie": 100 });
   const page = await openPhone(staff.aicha);
   const amountField = page.getByRole("textbox", { name: "Amount" });
-  const saveButton = page.getByRole("button", { name: "Save takings" });
+  const saveButton = getButton(page, "Save takings");
 
   await test.step("an amount takes two taps and its digits", async () => {
-    await page.getByRole("button", { name: "Record takings" }).click();
+    await pressButton(page, "Record takings");
     await expect(amountField).toBeFocused();
     await page.keyboard.type("4000");
     await saveButton.click();
-    await expect(getVisible(page, "home-collected")).toHaveText("4,000");
+    await expect(getVisibleElement(page, "home-collected")).toHaveText("4,000");
   });
 
   await test.step("notes and coins add up to the amount", async () => {
-    await page.getByRole("button", { name: "Record takings" }).click();
+    await pressButton(page, "Record takings");
     await page.getByRole("button", { name: "Count notes and coins" }).click();
     await page.getByLabel("How many of 10,000 FCFA").fill("2");
     await page.getByLabel("How many of 25 FCFA").fill("3");
@@ -35,7 +35,7 @@ test("takings are recorded, totalled by method and edited", async ({ shop, staff
   await test.step("an edit strikes the old figure out", async () => {
     await page.getByRole("button", { name: "Edit Cash, 4,000 FCFA" }).click();
     await fillTakings(page, { amount: 400 });
-    const oldFigure = getVisible(page, "replaced-amount");
+    const oldFigure = getVisibleElement(page, "replaced-amount");
     await expect(oldFigure).toHaveText("4,000");
     await expect(oldFigure).toHaveCSS("text-decoration-line", "line-through");
   });
@@ -50,53 +50,33 @@ test("takings are recorded, totalled by method and edited", async ({ shop, staff
   await expectAccessible(page);
 });
 
-test("a doubtful entry is questioned before it is saved", async ({ shop, staff, openPhone }) => {
+test("an implausible entry needs a confirmation before it is saved", async ({
+  shop,
+  staff,
+  openPhone,
+}) => {
   const earlierSession = await shop.openSession(staff.brice, { Baguette: 40 });
   await shop.recordPayment(earlierSession, 500, { method: "orange_money", reference: "PP2701" });
   const session = await shop.handOver(earlierSession, staff.aicha, { Baguette: 40 });
   const page = await openPhone(staff.aicha);
-  await page.getByRole("button", { name: "Record takings" }).click();
+  await pressButton(page, "Record takings");
 
-  await page.getByRole("button", { name: "Save takings" }).click();
+  await pressButton(page, "Save takings");
   await expect(page.getByText("Fill this in.")).toBeVisible();
 
   await fillTakings(page, { amount: 60_000 });
   await expect(page.getByText("all that could have been sold is worth 6,000 FCFA")).toBeVisible();
-  await page.getByRole("button", { name: "Check again" }).click();
-  await pressBack(page);
-  await page.getByRole("button", { name: "Keep editing" }).click();
+  await pressButton(page, "Check again");
+  await pressButton(page, "Back");
+  await pressButton(page, "Keep editing");
   await expect(page.getByRole("textbox", { name: "Amount" })).toHaveValue("60,000");
 
   await fillTakings(page, { amount: 600, method: "Orange Money", reference: "pp 2701" });
   await expect(page.getByText("The reference pp 2701 has been recorded before.")).toBeVisible();
   expect((await shop.getSession(session)).payments).toEqual([]);
-  await page.getByRole("button", { name: "Save anyway" }).click();
+  await pressButton(page, "Save anyway");
   await openTab(page, "Takings");
   await expect(page.getByTestId("payment-row")).toHaveText([/600.*Reference seen before/]);
-});
-
-test("takings recorded during an outage count at once, as pending", async ({
-  shop,
-  staff,
-  server,
-  openPhone,
-}) => {
-  const session = await shop.openSession(staff.aicha, { Baguette: 40 });
-  const page = await openPhone(staff.aicha);
-  await recordTakings(page, { amount: 1_000 });
-  await openTab(page, "Takings");
-  await expect(page.getByTestId("payment-row")).toHaveCount(1);
-
-  await server.stop();
-  await recordTakings(page, { amount: 2_000, method: "MTN Money", reference: "77120" });
-  await expect(page.getByTestId("payment-row").first()).toHaveText(/2,000.*Pending/);
-  await openTab(page, "Shelf");
-  await expect(page.getByTestId("home-collected")).toHaveText("3,000");
-  await expect(page.getByText("include 1 entry not sent yet")).toBeVisible();
-
-  await server.start();
-  await expect(page.getByText("not sent yet")).toBeHidden({ timeout: 20_000 });
-  expect((await shop.getSession(session)).totals.collected).toBe(3_000);
 });
 
 test('an edit in a session that closes meanwhile shows "Session closed"', async ({
@@ -116,5 +96,5 @@ test('an edit in a session that closes meanwhile shows "Session closed"', async 
   await shop.closeSession(session);
 
   await expect(page.getByText("Session closed", { exact: true })).toBeVisible();
-  await expect(page.getByRole("button", { name: "Save takings" })).toBeDisabled();
+  await expect(getButton(page, "Save takings")).toBeDisabled();
 });

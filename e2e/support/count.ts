@@ -1,4 +1,5 @@
 import type { Page } from "@playwright/test";
+import { pressButton } from "./controls";
 
 const KEY_NAMES: Record<string, string> = { "*": "times", "+": "plus", "<": "backspace" };
 
@@ -40,7 +41,7 @@ export function getActiveLine(page: Page) {
 
 /** Moves the cursor to the first product that matches `query`. */
 export async function findProduct(page: Page, query: string) {
-  await page.getByRole("button", { name: "Find a product" }).click();
+  await pressButton(page, "Find a product");
   await page.getByRole("textbox", { name: "Name or price" }).fill(query);
   await page.getByTestId("count-search-result").first().click();
 }

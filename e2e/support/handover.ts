@@ -1,14 +1,7 @@
 import { expect, type Page } from "@playwright/test";
 import type { ShopDriver } from "../../dev/support/shop-driver";
+import { getButton, pressButton, submitPin } from "./controls";
 import { enterQuantities, getSheet } from "./count";
-
-export function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole("button", { name, exact: true });
-}
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).click();
-}
 
 /** From home to the review: counts every listed line, and confirms the takings. */
 export async function countOutgoing(page: Page, quantities: number[]) {
@@ -17,21 +10,15 @@ export async function countOutgoing(page: Page, quantities: number[]) {
   await pressButton(page, "My takings are all in");
 }
 
-/** Submits the PIN dialog that is open. */
-export async function submitPin(page: Page, pin: string) {
-  await page.getByLabel("PIN", { exact: true }).pressSequentially(pin);
-  await pressButton(page, "Sign");
-}
-
 export async function signCount(page: Page, { pin }: { pin: string }) {
   await pressButton(page, "Sign with my PIN");
-  await submitPin(page, pin);
+  await submitPin(page, pin, "Sign");
 }
 
 /** Completes the witness's PIN dialog that is open. */
 export async function signAsWitness(page: Page, { name, pin }: { name: string; pin: string }) {
   await page.getByRole("combobox", { name: "Witness" }).selectOption({ label: name });
-  await submitPin(page, pin);
+  await submitPin(page, pin, "Sign");
 }
 
 export async function passPhone(page: Page, { name }: { name: string }) {

@@ -1,11 +1,8 @@
-import { expect, type Locator, type Page } from "@playwright/test";
+import { expect, type Page } from "@playwright/test";
+import { getButton, pressButton } from "./controls";
 import { getLine, typeKeys } from "./count";
 
 type SectionName = "Bakery" | "Pastry";
-
-export function getButton(scope: Page | Locator, name: string | RegExp) {
-  return scope.getByRole("button", { name, exact: true });
-}
 
 export function getMovementRow(page: Page, text: string) {
   return page.getByTestId("movement-row").filter({ hasText: text, visible: true });
@@ -17,8 +14,8 @@ export async function openMovementSheet(
   type: "receipt" | "return",
   section: SectionName = "Bakery",
 ) {
-  await getButton(page, `New ${type}`).click();
-  await getButton(page.getByTestId("section-choice"), new RegExp(`^${section}`)).click();
+  await pressButton(page, `New ${type}`);
+  await pressButton(page.getByTestId("section-choice"), new RegExp(`^${section}`));
   await expect(page.getByTestId("count-sheet")).toBeVisible();
 }
 
@@ -39,6 +36,6 @@ export async function recordReceipt(
 ) {
   await openMovementSheet(page, "receipt", section);
   await fillMovementSheet(page, quantities);
-  await getButton(page, "Save receipt").click();
+  await pressButton(page, "Save receipt");
   await expect(page.getByRole("heading", { name: "Receipt saved" })).toBeVisible();
 }

@@ -1,4 +1,4 @@
-import { expect, type Page } from "@playwright/test";
+import { expect, type Page, type Route } from "@playwright/test";
 import type { ServerProcess } from "../../dev/support/server-process";
 
 export function getBanner(page: Page) {
@@ -21,6 +21,17 @@ export async function stopServer(server: ServerProcess, page: Page) {
   await expect(getBanner(page)).toBeVisible();
 }
 
+async function dropResponse(server: ServerProcess, route: Route) {
+  const url = server.url + new URL(route.request().url()).pathname;
+  await expect(await route.fetch({ url })).toBeOK();
+  await route.abort();
+}
+
+/** Lets the next request to `pattern` commit on the server, and drops its response. */
+export function dropNextResponse(server: ServerProcess, page: Page, pattern: string) {
+  return page.route(pattern, (route) => dropResponse(server, route), { times: 1 });
+}
+
 /**
  * Lets the first attempt of every write commit on the server, and drops its response. Returns the
  * number of attempts by write id.
@@ -32,11 +43,7 @@ export async function dropFirstResponses(server: ServerProcess, page: Page) {
     if (!id) return route.fallback();
     attemptCounts.set(id, (attemptCounts.get(id) ?? 0) + 1);
     if (attemptCounts.get(id) > 1) return route.fallback();
-    const response = await route.fetch({
-      url: server.url + new URL(route.request().url()).pathname,
-    });
-    await expect(response).toBeOK();
-    await route.abort();
+    await dropResponse(server, route);
   });
   return attemptCounts;
 }

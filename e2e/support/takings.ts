@@ -1,4 +1,5 @@
 import { expect, type Page } from "@playwright/test";
+import { pressButton } from "./controls";
 
 type Takings = {
   amount: number;
@@ -12,12 +13,12 @@ export async function fillTakings(page: Page, { amount, method, reference }: Tak
   if (method) await form.getByRole("radio", { name: method }).click();
   await form.getByRole("textbox", { name: "Amount" }).fill(String(amount));
   if (reference) await form.getByRole("textbox", { name: "Reference" }).fill(reference);
-  await form.getByRole("button", { name: "Save takings" }).click();
+  await pressButton(form, "Save takings");
 }
 
 /** Records takings from any of the seller's tabs, and waits for the form to close. */
 export async function recordTakings(page: Page, takings: Takings) {
-  await page.getByRole("button", { name: "Record takings" }).click();
+  await pressButton(page, "Record takings");
   await fillTakings(page, takings);
   await expect(page.getByTestId("takings-form")).toBeHidden();
 }
