@@ -31,7 +31,7 @@ test("an outgoing count follows the shelf while it is being counted", async ({
     await pressKey(page, "next");
   });
 
-  await test.step("a figure above the stock is questioned, from a hardware keyboard too", async () => {
+  await test.step("a figure above the stock gets a warning, from a hardware keyboard too", async () => {
     await page.keyboard.type("50");
     await expect(getActiveLine(page)).toContainText("you only had 17");
     await page.keyboard.press("Enter");

@@ -13,9 +13,9 @@ const ABNORMAL_CLOSURE_CODE = 1006;
 const ADDRESS = "http://stand-in.invalid";
 
 export interface Switches {
-  /** No call is answered. */
+  /** No call gets a response. */
   offline: boolean;
-  /** Every call is handled at once, and answered after `SLOW_RESPONSE_MS`. */
+  /** Every call is handled at once, and its response is delayed by `SLOW_RESPONSE_MS`. */
   slow: boolean;
   /** Every write is refused with "Session closed". Signing in and out still works. */
   rejecting: boolean;

@@ -37,7 +37,7 @@ function parseRequest<Name extends RouteName>(
   return Object.fromEntries(parts);
 }
 
-/** Answers one call as the server does: the token, then the role, then the schema, then the rules. */
+/** Handles one call as the server does: the token, then the role, then the schema, then the rules. */
 export function handleRequest<Name extends RouteName>(
   shop: StandInShop,
   token: string,

@@ -9,7 +9,7 @@ export interface CallContext {
   getActor: () => Account;
 }
 
-export type RouteHandler<Name extends RouteName> = (
+type RouteHandler<Name extends RouteName> = (
   request: ParsedRouteRequest<Name>,
   context: CallContext,
 ) => RouteResponse<Name>;

@@ -59,16 +59,16 @@ export const test = base.extend<Fixtures>({
   openPhone: async ({ browser, server }, provide) => {
     const origin = `http://${SHOP_HOSTNAME}:${server.port}`;
     const contexts: BrowserContext[] = [];
-    const faults: string[] = [];
+    const pageErrors: string[] = [];
 
     await provide(async (user, options) => {
       const context = await browser.newContext({ baseURL: origin, ...options });
       contexts.push(context);
-      context.on("weberror", (error) => faults.push(`Uncaught ${error.error().stack}`));
+      context.on("weberror", (error) => pageErrors.push(`Uncaught ${error.error().stack}`));
       context.on("request", (request) => {
         const url = new URL(request.url());
         if (url.protocol.startsWith("http") && url.origin !== origin)
-          faults.push(`Request to ${url}`);
+          pageErrors.push(`Request to ${url}`);
       });
       const page = await context.newPage();
       await page.goto("/app/");
@@ -77,7 +77,7 @@ export const test = base.extend<Fixtures>({
     });
 
     for (const context of contexts) await context.close();
-    expect(faults).toEqual([]);
+    expect(pageErrors).toEqual([]);
   },
 });
 

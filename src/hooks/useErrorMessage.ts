@@ -20,7 +20,7 @@ export function useErrorMessage(): (error: unknown) => string {
       if (isLinkError(error)) return t("unreachable");
       if (isInternalServerError(error)) return t("codes.internal");
       if (!(error instanceof DomainError)) return t("unexpected");
-      // A newer server can answer with a code that this release cannot translate.
+      // A newer server can respond with a code that this release cannot translate.
       if (!ERROR_CODES.includes(error.code)) return error.message;
 
       const { lockedUntil, productIds = [] } = error.details;

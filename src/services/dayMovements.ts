@@ -13,7 +13,7 @@ export interface ListedMovement extends MovementView {
   isPending?: boolean;
 }
 
-export interface DeviceSection {
+interface DeviceSection {
   /** The section's ledger as the server last sent it. */
   serverLedger: Ledger;
   /** The same ledger with this device's pending writes laid over it. */

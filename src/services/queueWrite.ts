@@ -11,7 +11,7 @@ import type { NewEntry, Outbox } from "./outbox/outbox";
 import { queryKeys } from "./queries/apiQueries";
 import { assertWriteAllowed, clampToNewestRecord, getOverlaidTimeline } from "./sectionTimeline";
 
-const VERDICT_TIMEOUT_MS = 4_000;
+const RESPONSE_TIMEOUT_MS = 4_000;
 
 export interface QueueWriteInput {
   write: QueuedWrite;
@@ -19,10 +19,10 @@ export interface QueueWriteInput {
   /** When it happened, on the device's clock. Defaults to now. */
   recordedAt?: string;
   /**
-   * While online, also waits for the server's answer. A refusal is then thrown, for the form to
+   * While online, also waits for the server's response. A refusal is then thrown, for the form to
    * show, instead of staying in the outbox.
    */
-  awaitVerdict?: boolean;
+  awaitResponse?: boolean;
   /**
    * The sheet that `write` was made from. It leaves storage as soon as `write` is stored, so that a
    * restart during the wait does not offer the same figures again. A refusal restores it.
@@ -32,9 +32,9 @@ export interface QueueWriteInput {
 
 export type QueueWriteResult = "accepted" | "pending";
 
-async function waitForVerdict(outbox: Outbox, id: string): Promise<QueueWriteResult> {
+async function waitForResponse(outbox: Outbox, id: string): Promise<QueueWriteResult> {
   await new Promise<void>((resolve) => {
-    const timer = setTimeout(resolve, VERDICT_TIMEOUT_MS);
+    const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
     void outbox.waitUntilIdle().finally(() => {
       clearTimeout(timer);
       resolve();
@@ -83,7 +83,7 @@ export async function queueWrite(
   await outbox.enqueue(entry);
   draft?.removeStoredCopy();
   try {
-    return input.awaitVerdict ? await waitForVerdict(outbox, write.body.id) : "pending";
+    return input.awaitResponse ? await waitForResponse(outbox, write.body.id) : "pending";
   } catch (error) {
     draft?.restoreStoredCopy();
     throw error;

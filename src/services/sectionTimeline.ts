@@ -13,7 +13,7 @@ import {
 
 import { isUnsent, type OutboxEntry } from "@/stores/outboxStore";
 
-export interface OverlaidTimeline {
+interface OverlaidTimeline {
   timeline: Timeline;
   /** The ids of the writes that the server has not booked yet. */
   pendingIds: ReadonlySet<string>;
@@ -76,7 +76,7 @@ export function clampToNewestRecord({ ledger }: Timeline, serverNow: string): st
     .reduce(getLaterTimestamp, serverNow);
 }
 
-/** Throws the refusal that the server would answer, as far as `timeline` can predict it. */
+/** Throws the refusal that the server would return, as far as `timeline` can predict it. */
 export function assertWriteAllowed(timeline: Timeline, pending: PendingWrite): void {
   if (listRecordIds(timeline.ledger).has(pending.write.body.id)) return;
   try {

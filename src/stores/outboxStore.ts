@@ -2,12 +2,12 @@ import type { Actor, ErrorBody, QueuedWrite, Section } from "@fournil/domain";
 import { create } from "zustand";
 
 /**
- * - `pending`: not answered by the server yet.
+ * - `pending`: the server has not responded yet.
  * - `undated`: its age is implausible, so its author must say when it happened.
  * - `refused`: kept until it is retried or dismissed.
  * - `accepted`: booked, and kept until the cached ledger contains it.
  */
-export type OutboxStatus = "pending" | "undated" | "refused" | "accepted";
+type OutboxStatus = "pending" | "undated" | "refused" | "accepted";
 
 export interface OutboxEntry {
   /** The id in the write's body. */

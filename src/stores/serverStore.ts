@@ -11,7 +11,7 @@ const MAX_RECENT_USERNAMES = 4;
 const CLOCK_JITTER_MS = 100;
 
 /** "connecting" lasts until `/status` has confirmed which server is at the address. */
-export type LinkState = "connecting" | "online" | "offline";
+type LinkState = "connecting" | "online" | "offline";
 
 export interface ServerInfo extends Omit<RouteResponse<"getStatus">, "time"> {
   address: string;
@@ -23,7 +23,7 @@ interface ServerState {
   deviceId: string;
   server: ServerInfo | null;
   linkState: LinkState;
-  /** True while a server with another `serverId` answers at the stored address. */
+  /** True while a server with another `serverId` responds at the stored address. */
   hasServerMismatch: boolean;
   recentUsernames: string[];
 }

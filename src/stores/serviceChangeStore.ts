@@ -19,7 +19,7 @@ export interface OutgoingCount extends FinishedCount {
   countedBy: string;
 }
 
-export interface DraftPayment {
+interface DraftPayment {
   content: WriteContent<"recordPayment">;
   /** On the device's clock. */
   recordedAt: string;

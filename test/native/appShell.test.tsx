@@ -55,7 +55,7 @@ it("drops the previous seller's screens when the account is switched", async () 
   expect(router.canGoBack()).toBe(false);
 });
 
-it("offers a way home from a screen that throws", async () => {
+it("navigates home from the error boundary", async () => {
   const consoleError = jest.spyOn(console, "error").mockImplementation(() => {});
   await openTestScreen(LOGINS.clerk, () => {
     throw new Error("Render failed");

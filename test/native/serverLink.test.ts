@@ -104,7 +104,7 @@ describe("the link", () => {
     expect(getDisplayedQty()).toBe(7);
   });
 
-  it("is offline within 10 seconds of going silent", async () => {
+  it("is offline within 10 seconds of the last heartbeat", async () => {
     const silentStream = { send() {}, close() {} };
     await replaceHosts({
       [FIRST_ADDRESS]: { ...standIn.client, openLiveStream: () => silentStream },
@@ -218,7 +218,7 @@ describe("a queued write", () => {
 
   it("throws the server's refusal to a caller that awaits it", async () => {
     standIn.switches.setState({ rejecting: true });
-    await expect(queueReceipt(7, { awaitVerdict: true })).rejects.toThrow("Session closed");
+    await expect(queueReceipt(7, { awaitResponse: true })).rejects.toThrow("Session closed");
     expect(useOutboxStore.getState().entries).toEqual([]);
   });
 });

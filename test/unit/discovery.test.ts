@@ -17,11 +17,11 @@ function createMockProbe(serverIdsByIndex) {
 }
 
 describe("findServer", () => {
-  it("returns null when no address answers", async () => {
+  it("returns null when no address responds", async () => {
     expect(await findServer(ADDRESSES, createMockProbe({}))).toBeNull();
   });
 
-  it("probes no further batch once a server has answered", async () => {
+  it("probes no further batch once a server has responded", async () => {
     const probe = createMockProbe({ 3: "shop" });
     expect(await findServer(ADDRESSES, probe)).toMatchObject({ address: ADDRESSES[3] });
     expect(probe).toHaveBeenCalledTimes(DISCOVERY_BATCH_SIZE);

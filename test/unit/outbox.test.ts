@@ -88,7 +88,7 @@ describe("an unreachable server", () => {
     expect(phone.listStatuses()).toEqual(["pending"]);
   });
 
-  it("refuses an entry after three 500s while /status answers", async ({ phone }) => {
+  it("refuses an entry after three 500s while /status responds", async ({ phone }) => {
     phone.network = failWrites(500);
     await drainThreeTimes(phone);
     expect(phone.outbox.listEntries()).toMatchObject([{ refusal: { code: "internal" } }]);

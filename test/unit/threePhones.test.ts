@@ -38,7 +38,7 @@ function createFaultInjector(getRandomInteger) {
         getRandomInteger(-MAX_CLOCK_OFFSET_MINUTES, MAX_CLOCK_OFFSET_MINUTES) * 60_000;
       phone.isOnline = getRandomInteger(0, 1) === 1;
     },
-    async disturbPhone(phone) {
+    async injectFault(phone) {
       if (getRandomInteger(1, 6) === 1) phone.isOnline = !phone.isOnline;
       if (getRandomInteger(1, 8) === 1) await phone.start();
     },
@@ -87,7 +87,7 @@ async function playDay(steps, faults?) {
   for (const step of steps) {
     clock.advance(STEP_INTERVAL_MS);
     for (const phone of phones.values()) {
-      await faults?.disturbPhone(phone);
+      await faults?.injectFault(phone);
       void phone.outbox.drain();
     }
     await flushMicrotasks();

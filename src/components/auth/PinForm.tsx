@@ -27,7 +27,7 @@ function FailureNotice({ error, onExpire }: { error: Error; onExpire: () => void
   return <Notice tone="danger">{getErrorMessage(error)}</Notice>;
 }
 
-/** A PIN field and its button. A refused PIN is cleared; one that got no answer is kept. */
+/** A PIN field and its button. A refused PIN is cleared; one that got no response is kept. */
 export function PinForm({
   submitLabel,
   wrongPinMessage,

@@ -33,7 +33,7 @@ export function IncompleteOpeningSheet({
     await queueWrite({
       section: context.timeline.ledger.section,
       recordedAt: opening.finishedAt,
-      awaitVerdict: true,
+      awaitResponse: true,
       write: { route: "openSession", body },
     });
     await replaceOpening(opening.id, body.id);

@@ -66,7 +66,7 @@ export function OpeningReview({
     await queueWrite({
       section,
       recordedAt: count.finishedAt,
-      awaitVerdict: true,
+      awaitResponse: true,
       write: { route: "openSession", body: { id: count.id, counts: count.counts } },
     });
     draft?.clear();

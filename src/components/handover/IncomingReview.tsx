@@ -56,7 +56,7 @@ export function IncomingReview({
     isResumed,
     onReopen: reopenCheck,
   });
-  // After a lost answer the count is booked, and signing again must repeat it exactly.
+  // After a lost response the count is booked, and signing again must repeat it exactly.
   const isBooked = isIncomingBooked(context.timeline, change);
   // A seller with takings has been selling from the shelf, so it can no longer be checked.
   const reopenCount = isBooked || change.payments.length > 0 ? undefined : requestReopen;

@@ -66,7 +66,7 @@ export function OutgoingReview(props: OutgoingReviewProps): ReactElement {
     line,
     warning: describeExcess(formatters, line, isSelling(context))?.text,
   }));
-  const questionedRows = rows.filter((row) => row.warning);
+  const warningRows = rows.filter((row) => row.warning);
 
   const header = (
     <>
@@ -86,8 +86,8 @@ export function OutgoingReview(props: OutgoingReviewProps): ReactElement {
         ending={change.ending}
         onRecount={reopenCount && (() => reopenCount(firstMovedId))}
       />
-      {questionedRows.length > 0 && (
-        <Notice tone="warning">{t("review.questioned", { count: questionedRows.length })}</Notice>
+      {warningRows.length > 0 && (
+        <Notice tone="warning">{t("review.questioned", { count: warningRows.length })}</Notice>
       )}
     </>
   );
@@ -114,7 +114,7 @@ export function OutgoingReview(props: OutgoingReviewProps): ReactElement {
       }
     >
       <CardList
-        data={[...questionedRows, ...rows.filter((row) => !row.warning)]}
+        data={[...warningRows, ...rows.filter((row) => !row.warning)]}
         keyExtractor={({ line }) => line.product.id}
         renderItem={({ item }) => (
           <CountedRow

@@ -53,7 +53,7 @@ export function ReversalDialog({ line, section, onClose }: ReversalDialogProps):
       await queueWrite({
         write: { route: "reverseMovement", params: { id: line.id }, body: { id, ...values } },
         section,
-        awaitVerdict: true,
+        awaitResponse: true,
       });
       showToast(t(`reversal.${mode}.success`));
       onClose();

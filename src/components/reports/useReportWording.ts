@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useShop, type ShopDetails } from "@/hooks/api/useShop";
 import { useFormat, type Formatters } from "@/hooks/useFormat";
 
-/** What a function outside React needs to put a report into words. */
+/** What a function outside React needs to format a report's text. */
 export interface ReportWording extends Formatters, Pick<ShopDetails, "getStaffName"> {
   t: TFunction<["reports", "common"]>;
 }

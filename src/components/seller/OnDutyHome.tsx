@@ -18,7 +18,7 @@ import { StockList } from "./StockList";
 
 export function OnDutyHome({ timeline, span, pendingIds }: OpenSessionProps): ReactElement {
   const { t } = useTranslation("seller");
-  // The first paint leaves out what is below the fold or needs another request.
+  // The first paint omits what is outside the viewport or needs another request.
   const hasPainted = useDeferredValue(true, false);
 
   const header = (

@@ -28,7 +28,7 @@ export function QueryDeliveryDialog({
 
   async function sendQuery(body: WriteContent<"queryDelivery">): Promise<void> {
     const write = { route: "queryDelivery", params: { id: delivery.lineId }, body } as const;
-    const result = await queueWrite({ write, section, awaitVerdict: true });
+    const result = await queueWrite({ write, section, awaitResponse: true });
     showToast(t(`query.saved.${result}`));
   }
 

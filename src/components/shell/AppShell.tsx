@@ -11,7 +11,7 @@ import { useIsBannerVisible } from "../offline/useIsBannerVisible";
 import { GestureRoot } from "./GestureRoot";
 import { IdleLock } from "./IdleLock";
 
-/** What surrounds every screen. */
+/** The root container of every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
   const isBannerVisible = useIsBannerVisible();
   const account = useOptionalAccount();

@@ -18,7 +18,7 @@ export function VerificationResult({ result }: { result: Verification }): ReactE
   if (mismatch) {
     return (
       <>
-        <Verdict isIntact={false} title={t(`verify.mismatches.${mismatch.reason}`)} />
+        <ResultHeading isIntact={false} title={t(`verify.mismatches.${mismatch.reason}`)} />
         <RowGroup>
           <ClosedSessionRow session={mismatch.session} />
         </RowGroup>
@@ -36,7 +36,7 @@ export function VerificationResult({ result }: { result: Verification }): ReactE
   }
   return (
     <>
-      <Verdict isIntact title={t("verify.intact", { count, total: formatQuantity(count) })} />
+      <ResultHeading isIntact title={t("verify.intact", { count, total: formatQuantity(count) })} />
       <RowGroup>
         <View className="items-center gap-1 p-card">
           <Text variant="label" tone="muted">
@@ -53,7 +53,7 @@ export function VerificationResult({ result }: { result: Verification }): ReactE
   );
 }
 
-function Verdict({ isIntact, title }: { isIntact: boolean; title: string }): ReactElement {
+function ResultHeading({ isIntact, title }: { isIntact: boolean; title: string }): ReactElement {
   return (
     <View role="alert" aria-live="polite" className="gap-3 py-card">
       <ResultMark icon={isIntact ? ShieldCheck : ShieldAlert} tone={isIntact ? "good" : "danger"} />

@@ -26,7 +26,7 @@ interface TakingsFormProps extends TakingsFormOptions {
   notice?: string;
 }
 
-/** A stack screen that hands its entry to `onSave`, then goes back. */
+/** A stack screen that passes its entry to `onSave`, then goes back. */
 export function TakingsForm({
   disabledReason,
   notice,

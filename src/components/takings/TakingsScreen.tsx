@@ -52,7 +52,7 @@ function SessionTakings({ loadedSession, query, paymentId }: SessionTakingsProps
 
   async function savePayment(body: WriteContent<"recordPayment">): Promise<void> {
     const write = { route: "recordPayment", params: { id }, body } as const;
-    const result = await queueWrite({ write, section, awaitVerdict: true });
+    const result = await queueWrite({ write, section, awaitResponse: true });
     showToast(t(`saved.${result}`, { amount: formatMoney(body.amount) }));
   }
 

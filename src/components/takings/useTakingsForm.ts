@@ -39,7 +39,7 @@ export interface TakingsFormOptions {
 
 interface TakingsFormState {
   form: UseFormReturn<FormValues>;
-  /** True once the entry has been handed to `onSave`, after which leaving loses nothing. */
+  /** True once the entry has been passed to `onSave`, after which leaving loses nothing. */
   isSaving: boolean;
   /** The session's total with the typed amount. */
   computeTotal: (amount: number) => number;
@@ -102,7 +102,7 @@ export function useTakingsForm({
       hasStartedSaving.current = true;
       setIsSaving(true);
       await onSave(body);
-      // The user may have left while a slow server was answering.
+      // The user may have left while a slow server was responding.
       if (navigation.isFocused()) navigateBack();
     } catch (error) {
       hasStartedSaving.current = false;

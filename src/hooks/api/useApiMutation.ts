@@ -8,7 +8,7 @@ interface MutationCallbacks<Name extends RouteName> {
   onError?: (error: Error) => void;
 }
 
-export interface ApiMutation<Name extends RouteName> {
+interface ApiMutation<Name extends RouteName> {
   /** Resolves once the queries on screen have been refetched. */
   mutateAsync: (request: RouteRequest<Name>) => Promise<RouteResponse<Name>>;
   /** Like `mutateAsync`, but reports a failure only through `error` and `onError`. */

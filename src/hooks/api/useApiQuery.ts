@@ -13,7 +13,7 @@ import { buildQueryOptions, queryKeys } from "@/services/queries/apiQueries";
 import { useOptionalAccount } from "./useAccount";
 import { useApi } from "./useServices";
 
-export type ApiQueryOptions<Name extends RouteName, Data = RouteResponse<Name>> = Omit<
+type ApiQueryOptions<Name extends RouteName, Data = RouteResponse<Name>> = Omit<
   UseQueryOptions<RouteResponse<Name>, Error, Data>,
   "queryKey" | "queryFn" | "enabled"
 > & { enabled?: boolean };

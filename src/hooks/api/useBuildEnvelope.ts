@@ -7,7 +7,7 @@ import { promptForTime } from "@/stores/timePromptStore";
 
 import { useServices } from "./useServices";
 
-export type DeviceEnvelope = Omit<Envelope, "id">;
+type DeviceEnvelope = Omit<Envelope, "id">;
 
 /** The user's answers by `recordedAt`, so that a wrong PIN does not repeat the question. */
 const confirmedTimes = new Map<string, string>();

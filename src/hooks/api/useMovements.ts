@@ -12,7 +12,7 @@ export type { ListedMovement };
 
 const NO_IDS: string[] = [];
 
-export interface DayMovements {
+interface DayMovements {
   /** While `query` has no data, only the movements since each section's last cut-off. */
   movements: ListedMovement[];
   query: UseQueryResult<unknown>;

@@ -6,7 +6,7 @@ import { convertToDeviceTime } from "@/stores/serverStore";
 
 import { useServices } from "./useServices";
 
-export interface OutboxActions {
+interface OutboxActions {
   retryEntry: (id: string) => Promise<void>;
   dismissEntry: (id: string) => Promise<void>;
   /** `occurredAt` is on the server's clock. */

@@ -16,13 +16,13 @@ import { useSession, useSessionList } from "./useSessions";
 
 const RECENT_SESSION_COUNT = 5;
 
-export interface OwnTimeline extends SectionTimeline {
+interface OwnTimeline extends SectionTimeline {
   section: Section;
   /** The signed-in seller's open session, also while its signed handover waits. */
   ownSpan: SessionSpan | undefined;
 }
 
-export interface OwnSession {
+interface OwnSession {
   session: SessionView | SessionDetail | undefined;
   pendingIds: ReadonlySet<string>;
   query: UseQueryResult<unknown>;

@@ -20,7 +20,7 @@ interface PreviewRequest {
   options: PriceListOptions;
 }
 
-export interface PriceListPreviewState {
+interface PriceListPreviewState {
   request: PreviewRequest | undefined;
   /** The file's latest preview. It predates `request` while `isPending` or after an `error`. */
   preview: PriceListPreview | null;

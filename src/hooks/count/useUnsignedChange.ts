@@ -10,7 +10,7 @@ import {
 import { convertToServerTime, useShop } from "../api";
 import { useCountContext } from "./useCountContext";
 
-export interface UnsignedChange {
+interface UnsignedChange {
   incomingSellerName: string;
   /** When the incoming count was finished, on the server's clock. */
   startedAt: string;

@@ -68,7 +68,7 @@ async function callRoute(
 export const axiosClient: ApiClient = {
   async sendRequest(connection, name, request) {
     const { data, status } = await callRoute(connection, name, request);
-    // A captive portal answers any request with 200 and a page, which must not count as booked.
+    // A captive portal responds to any request with 200 and a page, which must not count as booked.
     if (typeof data !== "object") throw new UnreachableError("The response is not JSON", status);
     return data;
   },

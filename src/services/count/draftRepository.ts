@@ -12,7 +12,7 @@ import {
 
 const MAX_DRAFT_AGE_MS = 14 * MILLISECONDS_PER_DAY;
 
-export interface RepositoryStorage extends DraftStorage {
+interface RepositoryStorage extends DraftStorage {
   getAllKeys: () => Promise<readonly string[]>;
   multiGet: (keys: string[]) => Promise<readonly (readonly [string, string | null])[]>;
 }

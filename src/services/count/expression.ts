@@ -2,8 +2,8 @@ import { LIMITS, sumBy } from "@fournil/domain";
 
 export const DIGITS = ["0", "1", "2", "3", "4", "5", "6", "7", "8", "9"] as const;
 
-export type Digit = (typeof DIGITS)[number];
-export type Operator = "*" | "+";
+type Digit = (typeof DIGITS)[number];
+type Operator = "*" | "+";
 export type ExpressionKey = Digit | Operator | "backspace";
 
 const MAX_EXPRESSION_LENGTH = 40;

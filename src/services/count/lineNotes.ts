@@ -9,7 +9,7 @@ export interface NoteFormatters {
   formatMoney: (amount: number) => string;
 }
 
-/** Questions a figure above `heldQty`. `isOwnStock` is false when counting for someone else. */
+/** Warns of a figure above `heldQty`. `isOwnStock` is false when counting for someone else. */
 export function describeExcess(
   { t, formatQuantity }: NoteFormatters,
   { qty, heldQty }: { qty: number | null; heldQty: number },

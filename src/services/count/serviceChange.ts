@@ -30,7 +30,7 @@ export function getPeriodKey({ ledger }: Timeline): string {
   return `${sessionId}_${cancelledHandovers.length}`;
 }
 
-/** True once the server has opened the incoming session, even if its answer was lost. */
+/** True once the server has opened the incoming session, even if its response was lost. */
 export function isIncomingBooked({ ledger }: Timeline, { incoming }: ServiceChange): boolean {
   return ledger.sessions.some(({ id }) => id === incoming?.id);
 }

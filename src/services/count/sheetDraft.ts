@@ -5,7 +5,7 @@ export interface DraftStorage {
   removeItem: (key: string) => Promise<void>;
 }
 
-export interface DraftState {
+interface DraftState {
   cursorId: string | null;
   /** True when the cursor reached its line blank, so that any figure there is still being typed. */
   wasLineBlank: boolean;

@@ -11,7 +11,7 @@ export const DISCOVERY_BATCH_SIZE = 32;
 const PRIVATE_IPV4_PATTERN = /^(10\.\d+|172\.(1[6-9]|2\d|3[01])|192\.168)\.\d+\.\d+$/;
 const HOSTS_PER_SUBNET = 254;
 
-export type Probe = (address: string) => Promise<ServerInfo | null>;
+type Probe = (address: string) => Promise<ServerInfo | null>;
 
 /** A probe sends no token and no device id, since any host can be at the address. */
 export function createProbe(client: Pick<ApiClient, "sendRequest">, timeoutMs: number): Probe {

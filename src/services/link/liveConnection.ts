@@ -7,7 +7,7 @@ import {
 
 import type { ApiClient, LiveStream } from "../api/apiClient";
 
-export const HEARTBEAT_TIMEOUT_MS = 3 * LIVE_HEARTBEAT_INTERVAL_MS;
+const HEARTBEAT_TIMEOUT_MS = 3 * LIVE_HEARTBEAT_INTERVAL_MS;
 
 interface LiveListeners {
   /** The stream is authenticated. It does not report the changes made before this. */

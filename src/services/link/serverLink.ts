@@ -15,7 +15,7 @@ const STATUS_TIMEOUT_MS = 7_000;
 
 /**
  * Maintains the link state. After any failure, nothing but `/status` is sent until the stored
- * `serverId` has answered again, so another server at the same address gets no token or write.
+ * `serverId` has responded again, so another server at the same address gets no token or write.
  */
 export class ServerLink {
   private statusCheck: Promise<void> | null = null;

@@ -18,7 +18,7 @@ const SERVER_ERROR_REFUSAL: ErrorBody = { code: "internal", message: "Internal s
 /** A long drain reports its progress once per this many changes. */
 const CHANGES_PER_NOTIFICATION = 50;
 
-export interface OutboxOptions {
+interface OutboxOptions {
   serverId: string;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

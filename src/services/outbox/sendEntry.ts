@@ -17,7 +17,7 @@ export type SendResult =
   | { outcome: "refused"; refusal: ErrorBody }
   | { outcome: "undated" | "token_rejected" | "server_error" | "unreachable" };
 
-function isStatusAnswering(client: OutboxClient, { address }: Connection): Promise<boolean> {
+function isServerResponding(client: OutboxClient, { address }: Connection): Promise<boolean> {
   return client.sendRequest({ address }, "getStatus", {}).then(
     () => true,
     () => false,
@@ -52,9 +52,9 @@ export async function sendEntry(
     return { outcome: "accepted", response: await client.sendRequest(connection, route, request) };
   } catch (error) {
     if (error instanceof DomainError) return classifyRefusal(error);
-    const isEntryAtFault =
-      isInternalServerError(error) && (await isStatusAnswering(client, connection));
-    return { outcome: isEntryAtFault ? "server_error" : "unreachable" };
+    const isEntrySpecific =
+      isInternalServerError(error) && (await isServerResponding(client, connection));
+    return { outcome: isEntrySpecific ? "server_error" : "unreachable" };
   }
 }
 

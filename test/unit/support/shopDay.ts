@@ -5,7 +5,7 @@ import { buildOpening, buildPayment, buildQuickCount, buildReceipt, buildReturn 
 const WRITES_PER_SHIFT = 10;
 
 /**
- * A random day that breaks no rule: both sections open, and the bakery changes hands once. Each
+ * A random day that breaks no rule: both sections open, and the bakery has one handover. Each
  * step names the phone that performs it: the clerk's, or that of a section's sellers.
  */
 export function planShopDay(shop, getRandomInteger) {

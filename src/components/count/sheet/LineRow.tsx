@@ -14,7 +14,7 @@ import { LineLabel } from "./LineLabel";
 import { LineValue } from "./LineValue";
 import { SheetButton } from "./SheetButton";
 
-/** The room that "Sold one" leaves for the figure on its right, at 100% text size. */
+/** The width that "Sold one" leaves for the figure on its right, at 100% text size. */
 const FIGURE_WIDTHS = { short: 44, long: 88 };
 const MAX_SHORT_QTY = 999;
 const SOLD_ONE_WIDTH = 46;

@@ -6,7 +6,7 @@ export interface SheetButtonProps extends ViewProps {
   children: ReactNode;
 }
 
-/** A key or a line of the sheet. Its `className` gives the pressed look, with `active:`. */
+/** A key or a line of the sheet. Its `className` sets the pressed style, with `active:`. */
 export function SheetButton({ onPress, ...viewProps }: SheetButtonProps): ReactElement {
   return <Pressable role="button" onPress={() => onPress()} {...viewProps} />;
 }

@@ -8,7 +8,7 @@ import type { SheetDraft } from "@/services/count/sheetDraft";
 
 import { RestartDialog } from "./RestartDialog";
 
-export const STALE_COUNT_MINUTES = 15;
+const STALE_COUNT_MINUTES = 15;
 
 /** Warns that the shelf may have changed since the draft was last used. */
 export function StaleDraftNotice({ draft }: { draft: SheetDraft }): ReactElement | null {

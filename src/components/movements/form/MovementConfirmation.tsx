@@ -51,7 +51,7 @@ export function MovementConfirmation({
     try {
       const body = { id, type, section, lines, reason };
       const write = { route: "recordMovement", body } as const;
-      await queueWrite({ write, section, draft, awaitVerdict: true });
+      await queueWrite({ write, section, draft, awaitResponse: true });
       onSaved(id);
     } catch (error) {
       setErrorMessage(getErrorMessage(error));

@@ -5,7 +5,7 @@ import { html, type SafeHtml } from "@/services/print";
 import type { ReportWording } from "../useReportWording";
 
 /** For products that are created after the sheet was printed. */
-const SPARE_ROW_COUNT = 3;
+const BLANK_ROW_COUNT = 3;
 
 const STYLE = html`<style>
   .grid th,
@@ -68,7 +68,7 @@ function renderProductTable(
         ${renderBlankCells(quantityHeaders.length)}
       </tr>`,
   );
-  const spareRow = html`<tr>
+  const blankRow = html`<tr>
     ${renderBlankCells(productHeaders.length + quantityHeaders.length)}
   </tr>`;
 
@@ -79,7 +79,7 @@ function renderProductTable(
       </tr>
     </thead>
     <tbody>
-      ${productRows}${Array.from({ length: SPARE_ROW_COUNT }, () => spareRow)}
+      ${productRows}${Array.from({ length: BLANK_ROW_COUNT }, () => blankRow)}
     </tbody>
   </table>`;
 }

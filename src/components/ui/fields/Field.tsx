@@ -15,7 +15,7 @@ export interface FieldProps {
   className?: string;
 }
 
-/** Places a label above a control, and its error or hint below. */
+/** Renders a label above a control, and its error or hint below. */
 export function Field({
   label,
   hideLabel,
