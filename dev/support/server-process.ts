@@ -5,7 +5,9 @@ import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import { setTimeout as sleep } from "node:timers/promises";
+import packageJson from "../../package.json";
 
+const PRODUCTION_NODE_FLAGS = packageJson.scripts.start.match(/--\S+/g) ?? [];
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 40;
 
@@ -51,7 +53,7 @@ export class ServerProcess {
 
   async start(): Promise<void> {
     const child = fork("dist/server/main.mjs", {
-      execArgv: ["--import=./dev/support/clock-offset.mjs"],
+      execArgv: [...PRODUCTION_NODE_FLAGS, "--import=./dev/support/clock-offset.mjs"],
       silent: true,
       env: {
         ...process.env,
