@@ -11,7 +11,7 @@ const PRODUCTION_NODE_FLAGS = packageJson.scripts.start.match(/--\S+/g) ?? [];
 const START_TIMEOUT_MS = 60_000;
 const POLL_INTERVAL_MS = 40;
 
-export async function findFreePort(): Promise<number> {
+async function findFreePort(): Promise<number> {
   const listener = createServer().listen(0, "127.0.0.1");
   await once(listener, "listening");
   const { port } = listener.address() as AddressInfo;

@@ -37,7 +37,6 @@ export type Role = (typeof ROLES)[number];
 export type Section = (typeof SECTIONS)[number];
 export type SessionState = (typeof SESSION_STATES)[number];
 export type CountKind = (typeof COUNT_KINDS)[number];
-export type MovementType = (typeof MOVEMENT_TYPES)[number];
 export type ReturnReason = (typeof RETURN_REASONS)[number];
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 export type Ruling = (typeof RULINGS)[number];

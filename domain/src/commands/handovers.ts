@@ -5,7 +5,7 @@ import { assertAllowed, type Actor } from "../permissions";
 import type { Handover, SessionRecord } from "../schemas";
 import type { Command } from "./context";
 import { createSessionCount, type CountInput } from "./counts";
-import { createSession, listProductsMovedAfter } from "./sessions";
+import { createOpening, listProductsMovedAfter } from "./sessions";
 
 function getHandover({ ledger }: Timeline, handoverId: string): Handover {
   return requireFound(
@@ -59,7 +59,7 @@ export function confirmHandover(
     if (outgoing.sellerId === input.sellerId) {
       throw new DomainError("same_seller", "sellerId must differ from the outgoing seller");
     }
-    const { session, count } = createSession(timeline, input.sellerId, input, context);
+    const { session, count } = createOpening(timeline, input.sellerId, input, context);
     const ended: SessionRecord = { ...outgoing, state: "handed_over", endedAt: session.openedAt };
     const confirmed = { ...handover, toSessionId: session.id, incomingConfirmedAt: context.now };
     return { changes: { sessions: [ended, session], counts: [count], handovers: [confirmed] } };

@@ -11,25 +11,21 @@ import { rejectProducts } from "./products";
 /** A request times out after 10 s, which bounds the error in a write's `occurredAt`. */
 const MAX_LATENCY_MS = 10_000;
 
-/** Builds the section's next session, starting when its incoming count was finished. */
-export function createSession(
-  timeline: Timeline,
+/** The section's next session, which starts when its incoming count was finished. */
+export function createNextSession(
+  { ledger }: Timeline,
   sellerId: string,
-  input: CountInput,
-  context: CommandContext,
-): { session: SessionRecord; count: Count } {
-  const { section, sessions } = timeline.ledger;
-  const previous = sessions.at(-1);
-  const openedAt = previous?.cutOffAt
-    ? getLaterTimestamp(context.occurredAt, addMilliseconds(previous.cutOffAt, 1))
-    : context.occurredAt;
-  const session: SessionRecord = {
-    id: input.id,
-    section,
-    ordinal: (previous?.ordinal ?? 0) + 1,
+  { id, occurredAt }: Pick<Count, "id" | "occurredAt">,
+): SessionRecord {
+  const previous = ledger.sessions.at(-1);
+  const earliestStart = previous?.cutOffAt ? addMilliseconds(previous.cutOffAt, 1) : occurredAt;
+  return {
+    id,
     sellerId,
+    section: ledger.section,
+    ordinal: (previous?.ordinal ?? 0) + 1,
     state: "open",
-    openedAt,
+    openedAt: getLaterTimestamp(occurredAt, earliestStart),
     cutOffAt: null,
     endedAt: null,
     validatedAt: null,
@@ -37,7 +33,16 @@ export function createSession(
     closedAt: null,
     closedBy: null,
   };
-  const target = { sessionId: session.id, kind: "incoming", occurredAt: openedAt } as const;
+}
+
+export function createOpening(
+  timeline: Timeline,
+  sellerId: string,
+  input: CountInput,
+  context: CommandContext,
+): { session: SessionRecord; count: Count } {
+  const session = createNextSession(timeline, sellerId, { ...context, id: input.id });
+  const target = { sessionId: session.id, kind: "incoming", occurredAt: session.openedAt } as const;
   const count = { ...createCount(timeline, input, target, context), createdBy: sellerId };
   return { session, count };
 }
@@ -55,7 +60,7 @@ export function openSession(input: CountInput): Command {
       const message = `Section ${previous.section} had an open session at ${context.occurredAt}`;
       throw new DomainError("session_already_open", message);
     }
-    const { session, count } = createSession(timeline, context.actor.id, input, context);
+    const { session, count } = createOpening(timeline, context.actor.id, input, context);
     return { changes: { sessions: [session], counts: [count] } };
   };
 }

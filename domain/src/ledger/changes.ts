@@ -2,7 +2,7 @@ import { indexBy } from "../collections";
 import type { Section } from "../constants";
 import type { Ledger, Product } from "../schemas";
 
-export const RECORD_COLLECTIONS = [
+const RECORD_COLLECTIONS = [
   "sessions",
   "counts",
   "movementBatches",

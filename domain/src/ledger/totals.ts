@@ -3,7 +3,7 @@ import type { PaymentMethod, SessionState } from "../constants";
 import type { AggregateTotals, Ledger, SessionLine, SessionTotals } from "../schemas";
 import { filterBySession, markVoided } from "./changes";
 
-export function computeShortfallRate(shortfall: number, expected: number): number {
+function computeShortfallRate(shortfall: number, expected: number): number {
   return expected > 0 ? shortfall / expected : 0;
 }
 

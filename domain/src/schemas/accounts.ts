@@ -2,15 +2,15 @@ import * as z from "zod";
 import { DEFAULT_CURRENCY, DEFAULT_TIME_ZONE, LIMITS } from "../constants";
 import * as fields from "./fields";
 
-export const staffMemberSchema = z.object({
+const staffMemberSchema = z.object({
   id: z.string(),
   name: z.string(),
   role: fields.roleSchema,
   section: fields.sectionSchema.nullable(),
   active: z.boolean(),
 });
-export const accountSchema = staffMemberSchema.extend({ username: z.string() });
-export const userSchema = accountSchema.extend({ lockedUntil: z.string().nullable() });
+const accountSchema = staffMemberSchema.extend({ username: z.string() });
+const userSchema = accountSchema.extend({ lockedUntil: z.string().nullable() });
 
 export const signInResponseSchema = z.object({
   token: z.string(),

@@ -4,7 +4,7 @@ import * as fields from "./fields";
 
 const snapshotSchema = z.record(z.string(), z.unknown()).nullable();
 
-export const auditEntrySchema = z.object({
+const auditEntrySchema = z.object({
   id: z.number(),
   userId: z.string().nullable().describe("Null for a server command or an unknown username"),
   deviceId: z.string().nullable(),

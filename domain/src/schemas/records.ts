@@ -63,7 +63,7 @@ export const countSchema = z.object({
   lines: z.array(quantityLineSchema),
 });
 
-export const movementLineSchema = quantityLineSchema.extend({
+const movementLineSchema = quantityLineSchema.extend({
   id: z.string(),
   reversesId: z.string().nullable(),
   sourceId: z.string().nullable().describe("The receipt line assigned, or the line corrected"),

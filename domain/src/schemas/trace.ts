@@ -80,7 +80,6 @@ export const traceSummarySchema = z.object({
 
 export type TraceMovementEntry = z.infer<typeof movementEntrySchema>;
 export type TraceCountEntry = z.infer<typeof countEntrySchema>;
-export type TraceDisputeEntry = z.infer<typeof disputeEntrySchema>;
 export type TraceDispute = z.infer<typeof traceDisputeSchema>;
 export type TraceEntry = z.infer<typeof traceEntrySchema>;
 export type TraceSummary = z.infer<typeof traceSummarySchema>;

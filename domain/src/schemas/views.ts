@@ -3,7 +3,7 @@ import { PAYMENT_METHODS, SESSION_STATES, WARNING_CODES } from "../constants";
 import { errorBodySchema, sectionSchema } from "./fields";
 import * as records from "./records";
 
-export const sessionLineSchema = z.object({
+const sessionLineSchema = z.object({
   productId: z.string(),
   incoming: z.number().describe("After corrections and rulings"),
   assigned: z.number(),
@@ -21,7 +21,7 @@ export const sessionLineSchema = z.object({
   awaitsQuickCount: z.boolean().describe("Its price changed and no quick count has followed"),
 });
 
-export const sessionTotalsSchema = z.object({
+const sessionTotalsSchema = z.object({
   soldQty: z.number(),
   expected: z.number(),
   collected: z.number(),
@@ -45,7 +45,7 @@ export const aggregateTotalsSchema = z.object({
   remainingShortfall: z.number(),
 });
 
-export const disputeViewSchema = records.disputeSchema.extend({
+const disputeViewSchema = records.disputeSchema.extend({
   outgoingSellerId: z.string(),
   incomingSellerId: z.string(),
   missingQty: z.number().describe("Negative when the incoming seller found more"),
@@ -79,12 +79,12 @@ export const movementViewSchema = records.movementBatchSchema
     ),
   });
 
-export const warningSchema = z.object({
+const warningSchema = z.object({
   code: z.enum(WARNING_CODES),
   productIds: z.array(z.string()),
 });
 
-export const refusedEntrySchema = z.object({
+const refusedEntrySchema = z.object({
   id: z.string(),
   sessionId: z.string(),
   type: z.enum(["receipt", "return", "payment"]),
@@ -101,7 +101,7 @@ const neighbourSchema = records.sessionRecordSchema
   .pick({ id: true, sellerId: true, state: true })
   .nullable();
 
-export const sessionViewSchema = records.sessionRecordSchema.extend({
+const sessionViewSchema = records.sessionRecordSchema.extend({
   lines: z.array(sessionLineSchema),
   totals: sessionTotalsSchema,
   disputes: z.array(disputeViewSchema).describe("At either end of the session"),
@@ -137,7 +137,7 @@ export const sessionSummarySchema = records.sessionRecordSchema.extend({
   seal: z.string().nullable(),
 });
 
-export const stockLineSchema = records.quantityLineSchema.extend({ unassignedQty: z.number() });
+const stockLineSchema = records.quantityLineSchema.extend({ unassignedQty: z.number() });
 
 export const stockSchema = z.object({
   section: sectionSchema,

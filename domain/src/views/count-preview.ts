@@ -1,5 +1,6 @@
 import { addMilliseconds, getLaterTimestamp } from "../calendar";
 import { sumBy } from "../collections";
+import { createNextSession } from "../commands/sessions";
 import { requireFound } from "../errors";
 import { getSpan, updateTimeline } from "../ledger/timeline";
 import type { Gap, Movement, Timeline } from "../ledger/types";
@@ -90,29 +91,6 @@ export function previewOutgoingCount(
     })),
     uncountedIds: listUncountedIds(count, stock),
     laterMovements: span.gapAfter?.movements ?? [],
-  };
-}
-
-function createNextSession(
-  { ledger }: Timeline,
-  sellerId: string,
-  { id, occurredAt }: UnbookedCount,
-): SessionRecord {
-  const previous = ledger.sessions.at(-1);
-  const earliestStart = previous?.cutOffAt ? addMilliseconds(previous.cutOffAt, 1) : occurredAt;
-  return {
-    id,
-    sellerId,
-    section: ledger.section,
-    ordinal: (previous?.ordinal ?? 0) + 1,
-    state: "open",
-    openedAt: getLaterTimestamp(occurredAt, earliestStart),
-    cutOffAt: null,
-    endedAt: null,
-    validatedAt: null,
-    validatedBy: null,
-    closedAt: null,
-    closedBy: null,
   };
 }
 
