@@ -12,8 +12,9 @@ async function openStream(app, { token, deviceId }) {
   );
   const closeCode = once(socket, "close").then(([code]) => code);
   socket.send(JSON.stringify({ type: "authenticate", token, deviceId }));
-  await Promise.race([once(socket, "message"), closeCode]);
-  return { topics, closeCode };
+  const firstMessage = once(socket, "message").then(([data]) => JSON.parse(data));
+  await Promise.race([firstMessage, closeCode]);
+  return { topics, closeCode, firstMessage };
 }
 
 /** Makes a change that everyone hears of, so that all earlier events have arrived when it does. */
@@ -47,6 +48,14 @@ test("tells a clerk of stock but not of takings", async ({ app, shop, staff }) =
   const stream = await openStream(app, staff.clerk);
   await shop.recordPayment(await shop.openSession(staff.aicha, {}), 500);
   expect(await collectTopics(shop, stream)).toEqual(["stock"]);
+});
+
+test("reports the age of a change that a new stream missed", async ({ app, shop, staff }) => {
+  const earlierStream = await openStream(app, staff.clerk);
+  const startTime = performance.now();
+  await collectTopics(shop, earlierStream);
+  const { lastChangeAgeMs } = await (await openStream(app, staff.aicha)).firstMessage;
+  expect(lastChangeAgeMs).toBeLessThanOrEqual(performance.now() - startTime);
 });
 
 test("relays a change made by another server on the same database", async ({
