@@ -34,5 +34,7 @@ module.exports = {
     // The other files test logic that is the same on both platforms.
     createProject("ios", ["**/{routes,ui,addressSource}.test.ts?(x)"]),
   ],
+  // The default leaves one core idle, which on two cores transforms the platforms in sequence.
+  maxWorkers: 2,
   testTimeout: 60_000,
 };
