@@ -23,6 +23,8 @@ export interface QueueWriteInput {
    * show, instead of staying in the outbox.
    */
   awaitResponse?: boolean;
+  /** When it returns true, a refusal also stays in the outbox, since no form holds its values. */
+  isFormClosed?: () => boolean;
   /**
    * The sheet that `write` was made from. It leaves storage as soon as `write` is stored, so that a
    * restart during the wait does not offer the same figures again. A refusal restores it.
@@ -32,7 +34,10 @@ export interface QueueWriteInput {
 
 export type QueueWriteResult = "accepted" | "pending";
 
-async function waitForResponse(outbox: Outbox, id: string): Promise<QueueWriteResult> {
+async function waitForResponse(
+  outbox: Outbox,
+  { write, isFormClosed }: QueueWriteInput,
+): Promise<QueueWriteResult> {
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, RESPONSE_TIMEOUT_MS);
     void outbox.waitUntilIdle().finally(() => {
@@ -41,10 +46,10 @@ async function waitForResponse(outbox: Outbox, id: string): Promise<QueueWriteRe
     });
   });
 
-  const entry = outbox.findEntry(id);
+  const entry = outbox.findEntry(write.body.id);
   if (!entry || entry.status === "accepted") return "accepted";
   if (!entry.refusal) return "pending";
-  if (!isConflictingOpening(entry)) await outbox.removeEntries([id]);
+  if (!isConflictingOpening(entry) && !isFormClosed?.()) await outbox.removeEntries([entry.id]);
   throw createDomainError(entry.refusal);
 }
 
@@ -83,7 +88,7 @@ export async function queueWrite(
   await outbox.enqueue(entry);
   draft?.removeStoredCopy();
   try {
-    return input.awaitResponse ? await waitForResponse(outbox, write.body.id) : "pending";
+    return input.awaitResponse ? await waitForResponse(outbox, input) : "pending";
   } catch (error) {
     draft?.restoreStoredCopy();
     throw error;

@@ -1,9 +1,11 @@
 // The testing library mocks expo-linking, so it must be imported before expo-router.
 import { act, fireEvent, screen } from "expo-router/testing-library";
+import { DomainError } from "@fournil/domain";
 import { printAsync, printToFileAsync } from "expo-print";
 import { router } from "expo-router";
 import { shareAsync } from "expo-sharing";
 
+import { UnreachableError } from "@/services/api/apiClient";
 import { signOut } from "@/stores/accountStore";
 
 import { LOGINS } from "../../dev/demo/logins";
@@ -45,6 +47,13 @@ async function typeTakings(amount: string) {
   await advanceTime();
 }
 
+async function typeMobileMoneyTakings() {
+  await typeTakings("500");
+  fireEvent.press(screen.getByRole("radio", { name: "MTN Money" }));
+  fireEvent.changeText(screen.getByLabelText(/^Reference/), "77120");
+  await advanceTime();
+}
+
 it("shares the slip as a PDF file", async () => {
   await openSlipDialog();
   await pressButton("Share");
@@ -78,6 +87,38 @@ it("does not offer to discard takings that a slow server is still receiving", as
   await pressButton("Back");
   expect(screen.queryByText("Leave without saving?")).toBeNull();
   expect(screen.getByTestId("home-collected")).toHaveTextContent("500");
+});
+
+it("lists takings that are refused after their form was closed", async () => {
+  const { client } = await renderSession();
+  await typeTakings("500");
+  jest.spyOn(client, "sendRequest").mockImplementationOnce(async () => {
+    await new Promise((resolve) => setTimeout(resolve, 1_000));
+    throw new DomainError("session_closed", "Session closed");
+  });
+  await pressButton("Save takings");
+  await pressButton("Back");
+  await advanceTime(2_000);
+  expect(screen.getByRole("button", { name: "1 refused change" })).toBeOnTheScreen();
+});
+
+it("does not record takings that were discarded during a slow reference check", async () => {
+  const { shop, switches } = await renderSession();
+  await typeMobileMoneyTakings();
+  switches.setState({ slow: true });
+  await pressButton("Save takings");
+  await pressButton("Back");
+  await pressButton("Leave");
+  await advanceTime(6_000);
+  expect(shop.timelines.bakery.ledger.payments).toEqual([]);
+});
+
+it("records takings whose reference check fails with a 500", async () => {
+  const { shop, client } = await renderSession();
+  await typeMobileMoneyTakings();
+  jest.spyOn(client, "sendRequest").mockRejectedValueOnce(new UnreachableError("Internal", 500));
+  await pressButton("Save takings");
+  expect(shop.timelines.bakery.ledger.payments).toMatchObject([{ amount: 500 }]);
 });
 
 describe("the draft takings of an unsigned change of service", () => {

@@ -5,6 +5,7 @@ import {
   type WriteContent,
 } from "@fournil/domain";
 import type { UseQueryResult } from "@tanstack/react-query";
+import { useNavigation } from "expo-router";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -33,6 +34,7 @@ function SessionTakings({ loadedSession, query, paymentId }: SessionTakingsProps
   const { formatMoney } = useFormat();
   const account = useAccount();
   const queueWrite = useQueueWrite();
+  const navigation = useNavigation();
   // A session that ends is reloaded from the server. The form stays mounted meanwhile.
   const [firstSession, setFirstSession] = useState(loadedSession);
   if (loadedSession && !firstSession) setFirstSession(loadedSession);
@@ -52,7 +54,8 @@ function SessionTakings({ loadedSession, query, paymentId }: SessionTakingsProps
 
   async function savePayment(body: WriteContent<"recordPayment">): Promise<void> {
     const write = { route: "recordPayment", params: { id }, body } as const;
-    const result = await queueWrite({ write, section, awaitResponse: true });
+    const isFormClosed = (): boolean => !navigation.isFocused();
+    const result = await queueWrite({ write, section, awaitResponse: true, isFormClosed });
     showToast(t(`saved.${result}`, { amount: formatMoney(body.amount) }));
   }
 

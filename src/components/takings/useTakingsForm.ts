@@ -97,6 +97,8 @@ export function useTakingsForm({
     const body = { ...values, id, reference: values.reference || null, replaces };
     try {
       const messages = areWarningsConfirmed ? [] : await listWarnings(body);
+      // The user may have discarded the form during a slow reference check.
+      if (!navigation.isFocused()) return;
       setWarnings(messages);
       if (messages.length > 0 || hasStartedSaving.current) return;
       hasStartedSaving.current = true;

@@ -1,6 +1,6 @@
 import { getReferenceKey, type WriteContent } from "@fournil/domain";
 
-import { isLinkError } from "@/services/api/apiClient";
+import { UnreachableError } from "@/services/api/apiClient";
 
 import { useIsOnline } from "./useServer";
 import { useApi } from "./useServices";
@@ -20,7 +20,7 @@ export function useReferenceCheck(): (payment: WriteContent<"recordPayment">) =>
       const query = { reference, replaces: payment.replaces ?? undefined };
       return (await api.sendRequest("checkReference", { query })).isRepeatedReference;
     } catch (error) {
-      if (isLinkError(error)) return false;
+      if (error instanceof UnreachableError) return false;
       throw error;
     }
   };
