@@ -64,7 +64,7 @@ export const auth = {
     profile: "Profile",
     recordTakings: "Record takings",
     movements: "Movements",
-    stock: "Stock",
+    stock: "Shelves",
     addReceipt: "Add a receipt",
     dashboard: "Dashboard",
     products: "Products",

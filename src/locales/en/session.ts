@@ -14,10 +14,10 @@ export const session = {
     itemCount_other: "{{quantity}} items",
     shortfallRate: "{{rate}} of expected",
     surplusDetail: "Collected above expected",
-    balanced: "Nothing missing",
+    balanced: "No shortfall",
     balancedDetail: "The takings match what was sold",
     excused: "Excused",
-    remainingShortfall: "Still missing",
+    remainingShortfall: "Not excused",
   },
   explanation: {
     title: "How this was worked out",

@@ -49,7 +49,7 @@ export const audit: Translation<typeof english> = {
     forgotten_receipt_added:
       "{{actor}} a ajouté une réception oubliée au service tenu par {{seller}}.",
     forgotten_return_added: "{{actor}} a ajouté un retour oublié au service tenu par {{seller}}.",
-    delivery_queried: "{{actor}} a demandé la correction d’une livraison : {{product}}.",
+    delivery_queried: "{{actor}} a fait une réclamation sur une livraison : {{product}}.",
     receipt_refused: "Une réception envoyée par {{actor}} a été refusée.",
     return_refused: "Un retour envoyé par {{actor}} a été refusé.",
     payment_refused: "Un versement envoyé par {{actor}} a été refusé.",
@@ -137,7 +137,7 @@ export const audit: Translation<typeof english> = {
     witnessed_count: "inventaire signé par un témoin",
     moved_movement: "mouvement passé au service suivant",
     late_takings: "versement tardif",
-    repeated_reference: "référence répétée",
+    repeated_reference: "référence déjà utilisée",
     price_change_uncounted: "changement de prix sans comptage rapide",
   },
   value: "{{label}} : {{after}}",

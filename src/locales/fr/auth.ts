@@ -59,7 +59,7 @@ export const auth: Translation<typeof english> = {
   },
   notFound: {
     title: "Cette page n’existe pas",
-    goHome: "Aller à l’accueil",
+    goHome: "Revenir à l’accueil",
   },
   tabs: {
     shelf: "Rayon",
@@ -68,7 +68,7 @@ export const auth: Translation<typeof english> = {
     profile: "Profil",
     recordTakings: "Saisir un versement",
     movements: "Mouvements",
-    stock: "Stock",
+    stock: "Rayons",
     addReceipt: "Ajouter une réception",
     dashboard: "Bilan",
     products: "Produits",

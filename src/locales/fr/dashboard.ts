@@ -16,7 +16,7 @@ export const dashboard: Translation<typeof english> = {
     title: "Préparez la boutique",
     products: {
       title: "Ajoutez vos produits",
-      description: "Saisissez-les avec leurs prix, ou importez une liste de prix.",
+      description: "Saisissez-les avec leurs prix, ou importez un tarif.",
     },
     users: {
       title: "Ajoutez votre équipe",
@@ -32,8 +32,8 @@ export const dashboard: Translation<typeof english> = {
       message: "à trancher",
     },
     deliveryQueries: {
-      lead_one: "{{count}} livraison contestée",
-      lead_other: "{{count}} livraisons contestées",
+      lead_one: "{{count}} réclamation",
+      lead_other: "{{count}} réclamations",
       message: "à traiter",
     },
     refusedEntries: {

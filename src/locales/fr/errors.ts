@@ -32,7 +32,7 @@ export const errors: Translation<typeof english> = {
     already_set_up: "Cette boutique est déjà configurée. Connectez-vous.",
     already_reversed: "Cette ligne a déjà été corrigée.",
     already_replaced: "Cette saisie a déjà été modifiée.",
-    already_queried: "Cette livraison a déjà été signalée.",
+    already_queried: "Cette livraison a déjà fait l’objet d’une réclamation.",
     same_seller: "Un autre vendeur doit prendre la relève.",
     seller_on_duty: "Ce vendeur a un service ouvert, qui doit d’abord se terminer.",
     last_admin: "La boutique doit garder au moins un administrateur actif.",

@@ -23,7 +23,7 @@ export const offline: Translation<typeof english> = {
     receipt: "Réception",
     return: "Retour",
     reverseMovement: "Correction",
-    queryDelivery: "Livraison signalée",
+    queryDelivery: "Réclamation",
     openSession: "Ouverture de service",
     recordQuickCount: "Comptage rapide",
     recordPayment: "Versement",

@@ -18,8 +18,8 @@ export const reports: Translation<typeof english> = {
   noProducts: { title: "Pas encore de produit ici", action: "Ajouter des produits" },
   result: {
     onDuty: "En service",
-    noShortfall: "Sans manquant",
-    shortfall: "Manque {{amount}}",
+    noShortfall: "Aucun manquant",
+    shortfall: "Manquant {{amount}}",
     surplus: "excédent {{amount}}",
     excused: "justifié {{amount}}",
     sold: "vendu {{amount}}",

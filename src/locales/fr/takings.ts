@@ -9,7 +9,7 @@ export const takings: Translation<typeof english> = {
     title: "Saisir un versement",
     editTitle: "Modifier le versement",
     subtitle: "Sans le fond de caisse",
-    method: "Mode de paiement",
+    method: "Moyen de paiement",
     amount: "Montant",
     editHint:
       "L’ancien montant, {{amount}}, reste barré dans la liste. Saisissez 0 pour l’annuler.",
@@ -43,7 +43,7 @@ export const takings: Translation<typeof english> = {
     add: "Ajouter un versement",
     replaced: "Remplacé",
     reference: "Réf. {{reference}}",
-    repeatedReference: "Référence déjà vue",
+    repeatedReference: "Référence déjà utilisée",
   },
   empty: {
     title: "Pas encore de versement",
