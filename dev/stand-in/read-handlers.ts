@@ -2,7 +2,7 @@ import {
   aggregateSessions,
   assertSectionAccess,
   assertSessionAccess,
-  buildMovementViews,
+  listPricedMovements,
   buildSessionView,
   compareStrings,
   computeStock,
@@ -30,7 +30,7 @@ export const readHandlers: RouteHandlers = {
   listMovements: ({ query }, { shop }) => ({
     items: shop
       .listTimelines(query.section)
-      .flatMap(({ ledger, spans, gaps }) => buildMovementViews(ledger, [...spans, ...gaps]))
+      .flatMap(listPricedMovements)
       .filter(({ occurredAt }) => getShopTime(occurredAt, shop.settings.timeZone).day === query.day)
       .sort((left, right) => compareStrings(right.occurredAt, left.occurredAt)),
   }),

@@ -42,6 +42,7 @@ export * from "./views/disputes";
 export * from "./views/duty";
 export * from "./views/explanation";
 export * from "./views/movements";
+export * from "./views/priced-lines";
 export * from "./views/review";
 export * from "./views/session";
 export * from "./views/stock";

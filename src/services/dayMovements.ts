@@ -1,7 +1,7 @@
 import {
-  buildMovementViews,
   compareStrings,
   findPeriodAt,
+  listPricedMovements,
   type Ledger,
   type MovementView,
   type Timeline,
@@ -22,9 +22,10 @@ interface DeviceSection {
 
 function listDeviceMovements({ serverLedger, timeline }: DeviceSection): ListedMovement[] {
   const bookedIds = new Set(serverLedger.movementBatches.map(({ id }) => id));
-  return buildMovementViews(timeline.ledger, [...timeline.gaps, ...timeline.spans]).map(
-    (movement) => ({ ...movement, isPending: !bookedIds.has(movement.id) }),
-  );
+  return listPricedMovements(timeline).map((movement) => ({
+    ...movement,
+    isPending: !bookedIds.has(movement.id),
+  }));
 }
 
 /**

@@ -18,9 +18,9 @@ export function isChangeInSession(change: PriceChange, session: SessionRecord): 
 
 /** The price of `product` in `session` at `timestamp` (now if null), after price corrections. */
 export function getSessionPrice(
-  ledger: Ledger,
+  ledger: Pick<Ledger, "priceChanges" | "corrections">,
   session: SessionRecord,
-  product: Product,
+  product: Pick<Product, "id" | "unitPrice">,
   timestamp: string | null,
 ): number {
   const nextChange = ledger.priceChanges.find(
@@ -31,9 +31,9 @@ export function getSessionPrice(
 }
 
 function applyPriceCorrections(
-  ledger: Ledger,
+  ledger: Pick<Ledger, "corrections">,
   session: SessionRecord,
-  product: Product,
+  product: Pick<Product, "id">,
   listedPrice: number,
 ): number {
   let price = listedPrice;

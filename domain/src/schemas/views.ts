@@ -66,6 +66,7 @@ export const movementViewSchema = records.movementBatchSchema
     lines: z.array(
       records.quantityLineSchema.extend({
         id: z.string(),
+        unitPrice: z.number().optional().describe("The price at `occurredAt`, in a day's list"),
         reversal: z
           .object({
             id: z.string(),

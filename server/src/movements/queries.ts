@@ -1,7 +1,7 @@
 import {
   addMilliseconds,
-  buildMovementViews,
   compareStrings,
+  listPricedMovements,
   MILLISECONDS_PER_DAY,
   requireFound,
   SECTIONS,
@@ -40,7 +40,7 @@ export async function listMovements(
     sections.map((section) => timelines.read({ section, from: start, to: end })),
   );
   return sectionTimelines
-    .flatMap(({ ledger, gaps, spans }) => buildMovementViews(ledger, [...gaps, ...spans]))
+    .flatMap(listPricedMovements)
     .filter(({ occurredAt }) => occurredAt >= start && occurredAt < end)
     .sort((left, right) => compareStrings(right.occurredAt, left.occurredAt));
 }
