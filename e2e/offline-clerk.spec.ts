@@ -49,6 +49,31 @@ test("a receipt and a return made with the server off are pending, then booked",
     .toMatchObject([{ assigned: 50, returned: 45, stock: 15 }]);
 });
 
+test("a pending line can be corrected during an outage", async ({
+  server,
+  shop,
+  staff,
+  openPhone,
+}) => {
+  const session = await shop.openSession(staff.aicha, { Baguette: 10 });
+  const page = await openPhone(staff.clerk);
+  await stopServer(server, page);
+  await receiveBaguettes(page, 500);
+
+  await getMovementRow(page, "500 Baguette").click();
+  await page.getByTestId("quantity-row").click();
+  await page.getByLabel("Right quantity").fill("50");
+  await page.getByLabel("Note").fill("One zero too many");
+  await getButton(page, "Correct the line").click();
+  await expect(page.getByTestId("quantity-row")).toContainText("Corrected to 50");
+
+  await server.start();
+  await expect(getBanner(page)).toBeHidden();
+  await expect
+    .poll(async () => (await shop.getSession(session)).lines)
+    .toMatchObject([{ assigned: 50 }]);
+});
+
 test("a receipt and a return whose responses are dropped are booked once", async ({
   server,
   shop,

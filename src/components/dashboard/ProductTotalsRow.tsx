@@ -2,10 +2,10 @@ import { RETURN_REASONS, type Product, type ProductTotals } from "@fournil/domai
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinDetails } from "@/components/reports/joinDetails";
 import { RowFigure } from "@/components/reports/RowFigure";
 import { ListRow } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 import type { Metric } from "./metrics";
 

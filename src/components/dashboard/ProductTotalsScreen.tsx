@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { usePeriod } from "@/components/reports/filters/usePeriod";
-import { joinDetails } from "@/components/reports/joinDetails";
 import { TraceSplitView } from "@/components/reports/trace/TraceSplitView";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import {
@@ -19,6 +18,7 @@ import {
 import { useProducts } from "@/hooks/api";
 import { useProductTotals } from "@/hooks/api/useReports";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { hasFigure, METRIC_TONES, METRICS } from "./metrics";
 import { ProductTotalsRow } from "./ProductTotalsRow";

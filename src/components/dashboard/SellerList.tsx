@@ -2,10 +2,10 @@ import type { Dashboard } from "@fournil/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { joinDetails } from "@/components/reports/joinDetails";
 import { useReportWording } from "@/components/reports/useReportWording";
 import { Badge, Card, ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
 import { useShop } from "@/hooks/api";
+import { joinDetails } from "@/utils/joinDetails";
 
 type SellerTotals = Dashboard["sellers"][number];
 
@@ -16,7 +16,7 @@ interface SellerListProps {
 
 function ShortfallBadge({ seller }: { seller: SellerTotals }): ReactElement {
   const { t, formatAmount, formatPercent } = useReportWording();
-  if (!seller.hasEndedSession) return <Badge label={t("result.onDuty")} tone="info" />;
+  if (!seller.hasEndedSession) return <Badge label={t("result.onDuty")} tone="accent" />;
   if (seller.shortfall === 0) return <Badge label={t("result.noShortfall")} tone="good" />;
 
   const shortfall = t("result.shortfall", { amount: formatAmount(seller.shortfall) });

@@ -1,7 +1,7 @@
-import Clock from "lucide-react-native/icons/clock";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { PendingBadge } from "@/components/offline/PendingBadge";
 import { Badge } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import type { ListedMovement } from "@/hooks/api/useMovements";
@@ -11,7 +11,7 @@ export function MovementBadge({ movement }: { movement: ListedMovement }): React
   const { getStaffName } = useShop();
   const { isPending, lines, reason, sellerId } = movement;
 
-  if (isPending) return <Badge label={t("common:pending")} icon={Clock} />;
+  if (isPending) return <PendingBadge />;
   if (lines.every((line) => line.reversal)) {
     const isCorrected = lines.some((line) => line.reversal?.correctedQty);
     return <Badge label={t(isCorrected ? "badges.corrected" : "badges.reversed")} />;

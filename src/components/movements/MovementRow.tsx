@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import type { ListedMovement } from "@/hooks/api/useMovements";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { MovementBadge } from "./MovementBadge";
 import { MOVEMENT_ICONS, MOVEMENT_TONES } from "./movementTypes";
@@ -45,7 +46,7 @@ export function MovementRow({ movement }: { movement: ListedMovement }): ReactEl
       icon={MOVEMENT_ICONS[type]}
       iconTone={isReversed ? "neutral" : MOVEMENT_TONES[type]}
       title={describeLines(isReversed ? lines : activeLines)}
-      subtitle={details.filter(Boolean).join(" · ")}
+      subtitle={joinDetails(...details)}
       strikethrough={isReversed}
       right={<MovementBadge movement={movement} />}
       chevron={false}

@@ -41,16 +41,14 @@ function MovementLines({ movement }: { movement: ListedMovement }): ReactElement
   const { getStaffName } = useShop();
   const { formatDayAndTime } = useFormat();
   const account = useAccount();
-  const [selectedLine, setSelectedLine] = useState<Line | null>(null);
+  // A pending line's id changes when the server books it, so the selection is by product.
+  const [selectedProductId, setSelectedProductId] = useState<string | null>(null);
 
-  const { type, section, sessionState, isPending, note, lines } = movement;
-  const isCorrectable = !isPending && canCorrectMovement(account, sessionState);
+  const { type, section, sessionState, note, lines } = movement;
+  const selectedLine = lines.find(({ productId }) => productId === selectedProductId);
+  const isCorrectable = canCorrectMovement(account, sessionState);
 
-  function getHint(): string {
-    if (isPending) return t("detail.hints.pending");
-    if (isCorrectable || !sessionState) return t("detail.hints.open");
-    return t(`detail.hints.${sessionState}`);
-  }
+  const hint = t(`detail.hints.${isCorrectable || !sessionState ? "open" : sessionState}`);
 
   const header = (
     <>
@@ -63,7 +61,7 @@ function MovementLines({ movement }: { movement: ListedMovement }): ReactElement
           {t("detail.late", { time: formatDayAndTime(movement.createdAt) })}
         </Notice>
       )}
-      {lines.some((line) => !line.reversal) && <Notice tone="neutral">{getHint()}</Notice>}
+      {lines.some((line) => !line.reversal) && <Notice tone="neutral">{hint}</Notice>}
     </>
   );
 
@@ -80,7 +78,10 @@ function MovementLines({ movement }: { movement: ListedMovement }): ReactElement
         data={lines}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => (
-          <LineRow line={item} onPress={isCorrectable ? () => setSelectedLine(item) : undefined} />
+          <LineRow
+            line={item}
+            onPress={isCorrectable ? () => setSelectedProductId(item.productId) : undefined}
+          />
         )}
         header={header}
       />
@@ -88,7 +89,7 @@ function MovementLines({ movement }: { movement: ListedMovement }): ReactElement
         <ReversalDialog
           line={selectedLine}
           section={section}
-          onClose={() => setSelectedLine(null)}
+          onClose={() => setSelectedProductId(null)}
         />
       )}
     </Screen>

@@ -3,11 +3,13 @@ import type { ReactElement, ReactNode } from "react";
 
 import { ListRow, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { useProductLabels } from "./useProductLabels";
 
 interface QuantityRowProps {
-  line: QuantityLine;
+  /** `unitPrice` defaults to the product's current price. */
+  line: QuantityLine & { unitPrice?: number };
   /** Text after the price. */
   detail?: string;
   badge?: ReactNode;
@@ -26,12 +28,14 @@ export function QuantityRow({
   testID = "quantity-row",
 }: QuantityRowProps): ReactElement {
   const { getProductName, formatPrice } = useProductLabels();
-  const { formatQuantity } = useFormat();
+  const { formatQuantity, formatMoney } = useFormat();
+  const price =
+    line.unitPrice === undefined ? formatPrice(line.productId) : formatMoney(line.unitPrice);
 
   return (
     <ListRow
       title={getProductName(line.productId)}
-      subtitle={[formatPrice(line.productId), detail].filter(Boolean).join(" · ")}
+      subtitle={joinDetails(price, detail)}
       strikethrough={strikethrough}
       onPress={onPress}
       testID={testID}

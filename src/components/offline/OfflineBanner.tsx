@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, Text } from "@/components/ui";
 import { useIsOnline, useOutboxEntries } from "@/hooks/api";
 import { isUnsent } from "@/stores/outboxStore";
+import { joinDetails } from "@/utils/joinDetails";
 
 export function OfflineBanner(): ReactElement {
   const { t } = useTranslation("offline");
@@ -41,7 +42,7 @@ export function OfflineBanner(): ReactElement {
       >
         <Icon icon={isOnline ? onlineIcon : WifiOff} tone="inverse" />
         <Text variant="label" weight="semibold" tone="inverse" className="flex-1">
-          {labels.filter(Boolean).join(" · ")}
+          {joinDetails(...labels)}
         </Text>
         <Icon icon={ChevronRight} size="sm" tone="inverse" />
       </Pressable>

@@ -11,6 +11,7 @@ import { useFormat } from "@/hooks/useFormat";
 import { createDomainError } from "@/services/api/apiClient";
 
 import { EntryTimeDialog } from "./EntryTimeDialog";
+import { PendingBadge } from "./PendingBadge";
 import { RefusalActions } from "./RefusalActions";
 import { useWriteDescription } from "./useWriteDescription";
 
@@ -25,7 +26,7 @@ function StatusBadge({ status }: Pick<OutboxEntry, "status">): ReactElement {
   if (status === "refused")
     return <Badge label={t("entry.refused")} tone="danger" icon={CircleAlert} />;
   if (status === "undated") return <Badge label={t("entry.undated")} tone="warning" icon={Clock} />;
-  return <Badge label={t("common:pending")} icon={Clock} />;
+  return <PendingBadge />;
 }
 
 /** Phones are shared, so only its author and an administrator see an entry's figures. */

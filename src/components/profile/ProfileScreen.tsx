@@ -19,6 +19,7 @@ import {
 import { signOut, useAccount, useOutboxEntries, useShop } from "@/hooks/api";
 import { LANGUAGE_NAMES, LANGUAGES, setLanguage, useLanguage } from "@/locales";
 import { isUnsent } from "@/stores/outboxStore";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { ChangePinDialog } from "./ChangePinDialog";
 
@@ -53,12 +54,7 @@ export function ProfileScreen({ back }: { back?: boolean }): ReactElement {
       footer={footer}
     >
       <RowGroup>
-        <ListRow
-          icon={User}
-          iconTone="accent"
-          title={name}
-          subtitle={details.filter(Boolean).join(" · ")}
-        />
+        <ListRow icon={User} iconTone="accent" title={name} subtitle={joinDetails(...details)} />
         <ListRow
           icon={KeyRound}
           title={t("profile.changePin")}

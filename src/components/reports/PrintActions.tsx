@@ -1,22 +1,15 @@
 import Printer from "lucide-react-native/icons/printer";
 import Share2 from "lucide-react-native/icons/share-2";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { Button, showToast } from "@/components/ui";
 import { getServerNow, useShop } from "@/hooks/api";
+import { useDocumentAction, type DocumentAction } from "@/hooks/useDocumentAction";
 import { useFormat } from "@/hooks/useFormat";
 import { useLanguage } from "@/locales";
-import {
-  CAN_SHARE_DOCUMENTS,
-  printDocument,
-  renderPage,
-  shareDocument,
-  type PageOptions,
-} from "@/services/print";
-
-type PrintAction = "print" | "share";
+import { CAN_SHARE_DOCUMENTS, renderPage, type PageOptions } from "@/services/print";
 
 export type PrintedContent = Pick<PageOptions, "title" | "subtitle" | "body">;
 
@@ -30,20 +23,15 @@ export function PrintActions({ renderContent }: PrintActionsProps): ReactElement
   const { formatDayAndTime } = useFormat();
   const language = useLanguage();
   const { businessName } = useShop().settings;
-  const [runningAction, setRunningAction] = useState<PrintAction | null>(null);
+  const { runningAction, runAction } = useDocumentAction(() =>
+    showToast(t("print.failed"), "error"),
+  );
 
-  async function runAction(action: PrintAction): Promise<void> {
+  async function handleAction(action: DocumentAction): Promise<void> {
     const content = renderContent();
     const footer = t("print.issuedAt", { time: formatDayAndTime(getServerNow(), "date") });
     const page = renderPage({ ...content, format: "a4", language, businessName, footer });
-    setRunningAction(action);
-    try {
-      if (action === "print") await printDocument(page);
-      else await shareDocument(page, content.title);
-    } catch {
-      showToast(t("print.failed"), "error");
-    }
-    setRunningAction(null);
+    await runAction(action, page, content.title);
   }
 
   return (
@@ -54,7 +42,7 @@ export function PrintActions({ renderContent }: PrintActionsProps): ReactElement
           icon={Share2}
           variant="outline"
           loading={runningAction === "share"}
-          onPress={() => runAction("share")}
+          onPress={() => handleAction("share")}
           className="flex-1"
         />
       )}
@@ -62,7 +50,7 @@ export function PrintActions({ renderContent }: PrintActionsProps): ReactElement
         label={t("common:print")}
         icon={Printer}
         loading={runningAction === "print"}
-        onPress={() => runAction("print")}
+        onPress={() => handleAction("print")}
         className="flex-1"
       />
     </View>

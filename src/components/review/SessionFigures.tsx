@@ -5,6 +5,7 @@ import { View } from "react-native";
 
 import { StatTile, Text } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 /** The longest formatted amount that stays legible with three tiles on a phone's row. */
 const MAX_COMPACT_AMOUNT_LENGTH = 7;
@@ -88,7 +89,7 @@ export function SessionFigures({ session, badge }: SessionFiguresProps): ReactEl
       )}
       <View className="flex-row items-center gap-2">
         <Text variant="caption" tone="muted" className="flex-1">
-          {captions.filter(Boolean).join(" · ")}
+          {joinDetails(...captions)}
         </Text>
         {badge}
       </View>

@@ -3,9 +3,11 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PendingBadge } from "@/components/offline/PendingBadge";
 import { describeAuthorship } from "@/components/session/describeLine";
 import { useSessionWording } from "@/components/session/useSessionWording";
 import { Badge, ChipRow, Text } from "@/components/ui";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { DeliveryQueryStatus } from "./DeliveryQueryStatus";
 import { QueryDeliveryChip } from "./QueryDeliveryChip";
@@ -59,7 +61,7 @@ export function DeliveryRow({
         <View className="flex-1">
           <Text weight="semibold">{productName}</Text>
           <Text variant="caption" tone="muted">
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(...details)}
           </Text>
         </View>
         <Text
@@ -84,8 +86,8 @@ export function DeliveryRow({
       ))}
       <ChipRow>
         {isNew && <Badge label={t("deliveries.new")} tone="info" />}
-        {isPending && <Badge label={t("common:pending")} tone="warning" />}
-        {isCorrection && <Badge label={t("story.corrected")} tone="warning" />}
+        {isPending && <PendingBadge />}
+        {isCorrection && <Badge label={t("story.corrected")} />}
         {canQuery && (
           <QueryDeliveryChip
             delivery={{ lineId: line.id, productName, bookedQty: qty, occurredAt }}

@@ -5,7 +5,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
-import { describeBalance } from "@/components/session/describeResult";
+import { BalanceBadge } from "@/components/session/BalanceBadge";
 import { SessionStateBadge } from "@/components/session/SessionStateBadge";
 import { useSessionPeriod } from "@/components/session/useSessionPeriod";
 import { useSessionWording } from "@/components/session/useSessionWording";
@@ -19,15 +19,12 @@ function SessionBadges({ session }: SessionRowProps): ReactElement {
   const { t } = useTranslation("seller");
   const wording = useSessionWording();
   const { totals, disputeCount = 0, unruledDisputeCount = 0, unansweredQueryCount = 0 } = session;
-  const { label, amount, tone } = describeBalance(wording, totals);
   const ruledCount = disputeCount - unruledDisputeCount;
 
   return (
     <View className="mt-1.5 flex-row flex-wrap gap-1.5">
       <SessionStateBadge session={session} />
-      {session.cutOffAt !== null && (
-        <Badge label={amount > 0 ? `${label} ${wording.formatMoney(amount)}` : label} tone={tone} />
-      )}
+      {session.cutOffAt !== null && <BalanceBadge totals={totals} />}
       {totals.excused > 0 && (
         <Badge label={t("sessions.excused", { amount: wording.formatMoney(totals.excused) })} />
       )}

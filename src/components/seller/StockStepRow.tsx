@@ -7,10 +7,12 @@ import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PendingBadge } from "@/components/offline/PendingBadge";
 import { Badge, ChipRow, IconTile, Text, type IconComponent, type Tone } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecentTimeFormat } from "@/hooks/useRecentTimeFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 const STEP_STYLES: Record<StockStep["kind"], { icon: IconComponent; tone: Tone; sign: string }> = {
   incoming: { icon: Store, tone: "neutral", sign: "" },
@@ -62,7 +64,7 @@ export function StockStepRow({
             {`${t(`story.steps.${step.kind}`)} ${sign}${formatQuantity(step.qty)}`}
           </Text>
           <Text variant="caption" tone="muted">
-            {details.filter(Boolean).join(" · ")}
+            {joinDetails(...details)}
           </Text>
         </View>
         <Text variant="title" tabular testID="story-balance">
@@ -71,8 +73,8 @@ export function StockStepRow({
       </View>
       <View className="pl-[50px]">
         <ChipRow>
-          {isPending && <Badge label={t("common:pending")} tone="warning" />}
-          {movement?.sourceId ? <Badge label={t("story.corrected")} tone="warning" /> : null}
+          {isPending && <PendingBadge />}
+          {movement?.sourceId ? <Badge label={t("story.corrected")} /> : null}
           {action}
         </ChipRow>
       </View>

@@ -6,8 +6,8 @@ import { useTranslation } from "react-i18next";
 import { Badge, type Tone } from "@/components/ui";
 
 const STATE_TONES: Record<SessionState, Tone> = {
-  open: "info",
-  handed_over: "warning",
+  open: "accent",
+  handed_over: "info",
   validated: "good",
   closed: "neutral",
 };

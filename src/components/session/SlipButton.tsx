@@ -4,20 +4,13 @@ import { useState, type ReactElement } from "react";
 
 import { Button, Dialog, showToast } from "@/components/ui";
 import { getServerNow, useShop } from "@/hooks/api";
+import { useDocumentAction, type DocumentAction } from "@/hooks/useDocumentAction";
 import { useLanguage } from "@/locales";
-import {
-  CAN_SHARE_DOCUMENTS,
-  printDocument,
-  renderPage,
-  shareDocument,
-  type SafeHtml,
-} from "@/services/print";
+import { CAN_SHARE_DOCUMENTS, renderPage, type SafeHtml } from "@/services/print";
 
 import { renderSlipBody, type SlipSession } from "./renderSlip";
 import { useSessionPeriod } from "./useSessionPeriod";
 import { useSessionWording } from "./useSessionWording";
-
-type SlipAction = "print" | "share";
 
 /** A phone offers printing and sharing. A browser's print dialog has both, so it opens at once. */
 export function SlipButton({ session }: { session: SlipSession }): ReactElement {
@@ -27,7 +20,9 @@ export function SlipButton({ session }: { session: SlipSession }): ReactElement 
   const language = useLanguage();
   const { businessName } = useShop().settings;
   const [isDialogVisible, setIsDialogVisible] = useState(false);
-  const [runningAction, setRunningAction] = useState<SlipAction | null>(null);
+  const { runningAction, runAction } = useDocumentAction(() =>
+    showToast(t("slip.failed"), "error"),
+  );
 
   function renderSlip(): SafeHtml {
     const sectionName = t(`common:sections.${session.section}`);
@@ -42,15 +37,8 @@ export function SlipButton({ session }: { session: SlipSession }): ReactElement 
     });
   }
 
-  async function runAction(action: SlipAction): Promise<void> {
-    setRunningAction(action);
-    try {
-      if (action === "print") await printDocument(renderSlip());
-      else await shareDocument(renderSlip(), t("slip.title"));
-    } catch {
-      showToast(t("slip.failed"), "error");
-    }
-    setRunningAction(null);
+  async function handleAction(action: DocumentAction): Promise<void> {
+    await runAction(action, renderSlip(), t("slip.title"));
     setIsDialogVisible(false);
   }
 
@@ -60,7 +48,7 @@ export function SlipButton({ session }: { session: SlipSession }): ReactElement 
         label={t("slip.action")}
         icon={Printer}
         variant="outline"
-        onPress={() => (CAN_SHARE_DOCUMENTS ? setIsDialogVisible(true) : runAction("print"))}
+        onPress={() => (CAN_SHARE_DOCUMENTS ? setIsDialogVisible(true) : handleAction("print"))}
       />
       <Dialog
         visible={isDialogVisible}
@@ -72,14 +60,14 @@ export function SlipButton({ session }: { session: SlipSession }): ReactElement 
           icon={Printer}
           variant="outline"
           loading={runningAction === "print"}
-          onPress={() => runAction("print")}
+          onPress={() => handleAction("print")}
         />
         <Button
           label={t("common:share")}
           icon={Share2}
           variant="outline"
           loading={runningAction === "share"}
-          onPress={() => runAction("share")}
+          onPress={() => handleAction("share")}
         />
       </Dialog>
     </>

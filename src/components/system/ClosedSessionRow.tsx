@@ -6,6 +6,7 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 export function ClosedSessionRow({ session }: { session: ClosedSession }): ReactElement {
   const { t } = useTranslation(["system", "common"]);
@@ -22,7 +23,7 @@ export function ClosedSessionRow({ session }: { session: ClosedSession }): React
 
   return (
     <ListRow
-      title={names.filter(Boolean).join(" · ") || t("verify.unknownSession")}
+      title={joinDetails(...names) || t("verify.unknownSession")}
       subtitle={dates.filter(Boolean).join("\n")}
       onPress={isDeleted ? undefined : () => router.push(`/admin/session/${id}`)}
     />

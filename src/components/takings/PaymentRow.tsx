@@ -4,10 +4,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { PendingBadge } from "@/components/offline/PendingBadge";
 import { Badge, IconButton, Text } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
 import { useRecentTimeFormat } from "@/hooks/useRecentTimeFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 interface PaymentRowProps {
   payment: TakingsEntry;
@@ -58,7 +60,7 @@ function PaymentVersion({ payment, isReplaced = false }: PaymentVersionProps): R
         </Text>
       </View>
       <Text variant="caption" tone="muted">
-        {details.filter(Boolean).join(" · ")}
+        {joinDetails(...details)}
       </Text>
     </View>
   );
@@ -82,7 +84,7 @@ export function PaymentRow({
     <View className="flex-row items-start gap-1 px-3.5 py-2.5" testID="payment-row">
       <View className="flex-1 gap-1.5">
         <PaymentVersion payment={payment} />
-        {isPending && <Badge label={t("common:pending")} tone="warning" className="self-start" />}
+        {isPending && <PendingBadge className="self-start" />}
         {payment.isRepeatedReference && (
           <Badge label={t("list.repeatedReference")} tone="warning" className="self-start" />
         )}

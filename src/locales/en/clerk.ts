@@ -83,7 +83,6 @@ export const clerk = {
     notFound: "This movement is not on record",
     notFoundHint: "If the server refused it, the banner at the top leads to the reason.",
     hints: {
-      pending: "This is waiting to be sent. Its lines can be corrected once the server has it.",
       open: "Press a wrong line to correct or reverse it.",
       handed_over: "This session has ended, so only the administrator can correct a line.",
       validated: "This session is validated. The administrator must reopen it to correct a line.",

@@ -7,7 +7,6 @@ export const common = {
   close: "Close",
   done: "Done",
   next: "Next",
-  edit: "Edit",
   add: "Add",
   search: "Search",
   print: "Print",

@@ -31,11 +31,6 @@ export const review = {
     days: "Dates",
     remove: "Remove the filter {{label}}",
   },
-  balance: {
-    shortfall: "{{amount}} short",
-    surplus: "{{amount}} over",
-    none: "No shortfall",
-  },
   figures: {
     expectedSoFar: "Expected so far",
     excused: "Excused",

@@ -27,7 +27,7 @@ export const clerk: Translation<typeof english> = {
   unassigned: {
     lead_one: "Non attribué : {{goods}}.",
     lead_other: "Non attribués : {{goods}}.",
-    description: "Personne n’est de service en {{section}}. Ce stock ira au prochain vendeur.",
+    description: "Personne n’est en service en {{section}}. Ce stock ira au prochain vendeur.",
   },
   badges: {
     assigned: "Pour {{name}}",
@@ -60,7 +60,7 @@ export const clerk: Translation<typeof english> = {
     confirmation: "Ces produits seront repris à {{name}}.",
     result: "Repris à {{name}}.",
     fromShelf:
-      "Personne n’est de service en {{section}}. Le retour est pris sur le restant en rayon, puis sur les livraisons non attribuées.",
+      "Personne n’est en service en {{section}}. Le retour est pris sur le restant en rayon, puis sur les livraisons non attribuées.",
   },
   form: {
     chooseSection: "Pour quel rayon ?",
@@ -74,7 +74,7 @@ export const clerk: Translation<typeof english> = {
     review: "Vérifier",
     reason: "Motif",
     chooseReason: "Choisissez le motif du retour.",
-    pending: "Conservé sur ce téléphone. L’envoi se fera dès le retour du serveur.",
+    pending: "Gardé sur ce téléphone. L’envoi se fera dès le retour du serveur.",
     refused: "Le serveur a refusé cette saisie",
     refusedHint: "Voir pourquoi",
   },
@@ -86,7 +86,6 @@ export const clerk: Translation<typeof english> = {
     notFound: "Ce mouvement n’est pas enregistré",
     notFoundHint: "Si le serveur l’a refusé, le bandeau du haut en donne la raison.",
     hints: {
-      pending: "En attente d’envoi. Les lignes pourront être corrigées une fois transmises.",
       open: "Touchez une ligne erronée pour la corriger ou l’annuler.",
       handed_over: "Ce service est terminé : seul l’administrateur peut corriger une ligne.",
       validated: "Ce service est validé. L’administrateur doit le rouvrir pour corriger une ligne.",
@@ -110,9 +109,9 @@ export const clerk: Translation<typeof english> = {
     },
   },
   duty: {
-    onDuty: "{{name}} est de service",
+    onDuty: "{{name}} est en service",
     handingOver: "{{name}} passe le service",
-    nobody: "Personne n’est de service",
+    nobody: "Personne n’est en service",
     nobodyHint: "Les livraisons attendent le prochain vendeur.",
     since: "Depuis le {{time}}",
     signedAt: "Signé le {{time}}. Le prochain vendeur n’a pas encore signé.",

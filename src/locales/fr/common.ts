@@ -10,7 +10,6 @@ export const common: Translation<typeof english> = {
   close: "Fermer",
   done: "Terminé",
   next: "Suivant",
-  edit: "Modifier",
   add: "Ajouter",
   search: "Rechercher",
   print: "Imprimer",

@@ -6,8 +6,8 @@ export const review: Translation<typeof english> = {
   optionalNote: "Note (facultative)",
   disputeCount_one: "{{count}} contestation",
   disputeCount_other: "{{count}} contestations",
-  queryCount_one: "{{count}} livraison contestée",
-  queryCount_other: "{{count}} livraisons contestées",
+  queryCount_one: "{{count}} réclamation",
+  queryCount_other: "{{count}} réclamations",
   warningCount_one: "{{count}} alerte",
   warningCount_other: "{{count}} alertes",
   list: {
@@ -30,17 +30,12 @@ export const review: Translation<typeof english> = {
       all: "Tous",
     },
     seller: "Vendeur",
-    everyone: "Tout le monde",
+    everyone: "Tous",
     days: "Dates",
     remove: "Retirer le filtre {{label}}",
   },
-  balance: {
-    shortfall: "Manquant {{amount}}",
-    surplus: "Excédent {{amount}}",
-    none: "Aucun manquant",
-  },
   figures: {
-    expectedSoFar: "Attendu à ce stade",
+    expectedSoFar: "Attendu jusqu’ici",
     excused: "Justifié",
     remaining: "Non justifié",
     currency: "Montants en {{currency}}",
@@ -133,7 +128,7 @@ export const review: Translation<typeof english> = {
     },
     cost: "Coûte {{amount}} à {{name}}",
     credit: "Épargne {{amount}} à {{name}}",
-    noSellerCost: "Nul ne paie",
+    noSellerCost: "Aucun ne paie",
   },
   ruling: {
     titles: {
@@ -158,20 +153,20 @@ export const review: Translation<typeof english> = {
       "{{product}}. Votre chiffre remplace les deux comptages : {{outgoingQty}} pour {{outgoingName}} et {{incomingQty}} pour {{incomingName}}.",
   },
   query: {
-    title: "Livraison contestée : {{product}}",
+    title: "Réclamation : {{product}}",
     claim: "{{name}} dit en avoir reçu {{claimedQty}}, et non {{bookedQty}}.",
     bookedBy: "Saisie par {{name}} à {{time}}.",
     success: "Réponse enregistrée",
     upheld: {
       option: "Accepter : {{claimedQty}}",
-      title: "Accepter la contestation ?",
+      title: "Accepter la réclamation ?",
       description:
         "{{product}} : la livraison passe de {{bookedQty}} à {{claimedQty}}, et {{name}} répond de {{claimedQty}}.",
       outcome: "Acceptée : la ligne est corrigée à {{claimedQty}}.",
     },
     declined: {
       option: "Rejeter : {{bookedQty}}",
-      title: "Rejeter la contestation ?",
+      title: "Rejeter la réclamation ?",
       description: "{{product}} : la livraison est maintenue, et {{name}} répond de {{bookedQty}}.",
       outcome: "Rejetée : la ligne reste à {{bookedQty}}.",
     },
@@ -291,8 +286,8 @@ export const review: Translation<typeof english> = {
     open: "Ce service pourra être validé une fois terminé.",
     disputes_one: "Tranchez la contestation pour valider ce service.",
     disputes_other: "Tranchez les contestations pour valider ce service.",
-    queries_one: "Répondez sur la livraison contestée pour valider.",
-    queries_other: "Répondez sur les livraisons contestées pour valider.",
+    queries_one: "Répondez à la réclamation pour valider ce service.",
+    queries_other: "Répondez aux réclamations pour valider ce service.",
     notValidated: "Validez ce service avant de le clôturer.",
   },
   validate: {

@@ -9,6 +9,7 @@ import { View } from "react-native";
 import { Button, navigateBack, Notice, ResultMark, Screen, Text } from "@/components/ui";
 import { useOutboxEntries } from "@/hooks/api";
 import { useFormat } from "@/hooks/useFormat";
+import { joinDetails } from "@/utils/joinDetails";
 
 import type { RecordedType } from "../movementTypes";
 import { MovementLineList } from "./MovementLineList";
@@ -49,7 +50,7 @@ export function MovementResult({
           {t(isRefused ? "form.refused" : `${type}.saved`)}
         </Text>
         <Text variant="caption" tone="muted" align="center">
-          {details.filter(Boolean).join(" · ")}
+          {joinDetails(...details)}
         </Text>
       </View>
       {movement && (

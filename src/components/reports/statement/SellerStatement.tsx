@@ -11,8 +11,8 @@ import {
   useIsWideLayout,
 } from "@/components/ui";
 import { useStatement } from "@/hooks/api/useSessions";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import { PrintActions } from "../PrintActions";
 import { useReportWording } from "../useReportWording";
 import { renderStatement } from "./renderStatement";

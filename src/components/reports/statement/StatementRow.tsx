@@ -2,8 +2,8 @@ import type { SessionSummary } from "@fournil/domain";
 import type { ReactElement } from "react";
 
 import { Badge, ListRow, type Tone } from "@/components/ui";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import { openSessionReview } from "../openSessionReview";
 import { useReportWording, type ReportWording } from "../useReportWording";
 import { formatSessionHours } from "./statement";
@@ -12,7 +12,7 @@ function describeResult(
   { t, formatAmount }: ReportWording,
   { state, totals }: SessionSummary,
 ): { label: string; tone: Tone } {
-  if (state === "open") return { label: t("result.onDuty"), tone: "neutral" };
+  if (state === "open") return { label: t("result.onDuty"), tone: "accent" };
   if (totals.shortfall > 0) {
     return {
       label: t("result.shortfall", { amount: formatAmount(totals.shortfall) }),

@@ -5,10 +5,10 @@ import type { ListRenderItemInfo } from "react-native";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import { CardList, EmptyState, Screen, SectionHeading } from "@/components/ui";
 import { useTraceEntries, useTraceSummary } from "@/hooks/api/useReports";
+import { joinDetails } from "@/utils/joinDetails";
 
 import { PeriodFilter } from "../filters/PeriodFilter";
 import type { PeriodSelection } from "../filters/usePeriod";
-import { joinDetails } from "../joinDetails";
 import { useReportWording } from "../useReportWording";
 import { TraceEntryRow } from "./TraceEntryRow";
 import { TraceLosses } from "./TraceLosses";

@@ -2,8 +2,8 @@ import type { TraceEntry } from "@fournil/domain";
 import { memo, type ReactElement } from "react";
 
 import { ListRow, Text } from "@/components/ui";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import { openSessionReview } from "../openSessionReview";
 import { RowFigure } from "../RowFigure";
 import { useReportWording } from "../useReportWording";

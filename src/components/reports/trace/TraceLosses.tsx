@@ -2,8 +2,8 @@ import type { TraceSummary } from "@fournil/domain";
 import type { ReactElement } from "react";
 
 import { ListRow, Notice, RowGroup, SectionHeading } from "@/components/ui";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import { openSessionReview } from "../openSessionReview";
 import { useReportWording } from "../useReportWording";
 import { describeDispute } from "./describeEntry";

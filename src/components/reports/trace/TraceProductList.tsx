@@ -4,8 +4,8 @@ import { useState, type ReactElement } from "react";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import { CardList, EmptyState, ListRow, Screen, SearchField } from "@/components/ui";
 import { useProducts } from "@/hooks/api";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import { NoProductsState } from "../NoProductsState";
 import { useReportWording } from "../useReportWording";
 import type { ProductSelection } from "./TraceSplitView";

@@ -10,8 +10,8 @@ import Scale from "lucide-react-native/icons/scale";
 import Undo2 from "lucide-react-native/icons/undo-2";
 
 import type { IconComponent, Tone } from "@/components/ui";
+import { joinDetails } from "@/utils/joinDetails";
 
-import { joinDetails } from "../joinDetails";
 import type { ReportWording } from "../useReportWording";
 
 export interface EntryDescription {

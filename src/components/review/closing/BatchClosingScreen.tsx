@@ -4,12 +4,12 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
+import { BalanceBadge } from "@/components/session/BalanceBadge";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import { Badge, Button, CardList, CheckboxRow, EmptyState, Screen } from "@/components/ui";
 import { useSession, useSessionList } from "@/hooks/api/useSessions";
 import { useFormat } from "@/hooks/useFormat";
 
-import { BalanceBadge } from "../list/BalanceBadge";
 import { useSessionFilters } from "../list/useSessionFilters";
 import { useSessionLabels } from "../useSessionLabels";
 import { BatchClosingDialog } from "./BatchClosingDialog";

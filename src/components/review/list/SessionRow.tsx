@@ -6,12 +6,12 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
+import { BalanceBadge } from "@/components/session/BalanceBadge";
 import { SessionStateBadge } from "@/components/session/SessionStateBadge";
 import { Badge, joinClasses, Text } from "@/components/ui";
 import { getSelectedButtonProps } from "@/components/ui/controls/getSelectedButtonProps";
 
 import { useSessionLabels } from "../useSessionLabels";
-import { BalanceBadge } from "./BalanceBadge";
 
 interface SessionRowProps {
   session: SessionSummary;

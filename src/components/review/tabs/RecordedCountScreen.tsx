@@ -1,4 +1,4 @@
-import type { SessionDetail } from "@fournil/domain";
+import { listPricedCountLines, type SessionDetail } from "@fournil/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -23,7 +23,7 @@ export function RecordedCountScreen({ session, countId }: RecordedCountScreenPro
   return (
     <Screen back {...getCountLabels(count)} scroll={false} testID="recorded-count">
       <CardList
-        data={count.lines}
+        data={listPricedCountLines(session, count)}
         keyExtractor={({ productId }) => productId}
         renderItem={({ item }) => <QuantityRow line={item} />}
         empty={<EmptyState title={t("counts.emptyShelf")} />}
