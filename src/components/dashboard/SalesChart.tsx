@@ -29,6 +29,8 @@ export function SalesChart({ days }: { days: Dashboard["days"] }): ReactElement 
   const [width, setWidth] = useState(0);
   const [pressedDate, setPressedDate] = useState<string>();
   const selectedDay = days.find(({ date }) => date === pressedDate) ?? days.at(-1);
+  // An empty domain would put the baseline of a week without sales at mid-height.
+  const maxValue = Math.max(1, ...days.map(({ soldValue }) => soldValue));
   const dayDescriptions = days.map(
     ({ date, soldValue }) => `${formatDay(date, "long")} ${formatMoney(soldValue)}`,
   );
@@ -57,7 +59,7 @@ export function SalesChart({ days }: { days: Dashboard["days"] }): ReactElement 
             width={width}
             height={height}
             theme={CHART_THEME}
-            yDomain={{ includeZero: true, nice: false }}
+            yDomain={{ includeZero: true, max: maxValue, nice: false }}
             barRadius={4}
             barWidthRatio={0.9}
             labelStrategy="show"

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useReportWording } from "@/components/reports/useReportWording";
-import { Badge, Card, ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
+import { Badge, BadgeRow, Card, RowGroup, SectionHeading, Text } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { joinDetails } from "@/utils/joinDetails";
 
@@ -36,7 +36,7 @@ function SellerRow({
   const section = useShop().staff.find(({ id }) => id === seller.sellerId)?.section;
 
   return (
-    <ListRow
+    <BadgeRow
       title={getStaffName(seller.sellerId)}
       subtitle={joinDetails(
         section && t(`common:sections.${section}`),
@@ -44,7 +44,7 @@ function SellerRow({
         seller.excused > 0 && t("result.excused", { amount: formatAmount(seller.excused) }),
         seller.surplus > 0 && t("result.surplus", { amount: formatAmount(seller.surplus) }),
       )}
-      right={<ShortfallBadge seller={seller} />}
+      badge={<ShortfallBadge seller={seller} />}
       onPress={onPress}
       testID="dashboard-seller"
     />
@@ -52,14 +52,14 @@ function SellerRow({
 }
 
 export function SellerList({ sellers, onPress }: SellerListProps): ReactElement {
-  const { t } = useTranslation("dashboard");
+  const { t } = useTranslation(["dashboard", "common"]);
   const { currencyLabel } = useReportWording();
 
   return (
     <>
       <SectionHeading
         title={t("sellers.title")}
-        detail={t("sellers.currency", { currencyLabel })}
+        detail={t("common:inCurrency", { currencyLabel })}
       />
       {sellers.length === 0 ? (
         <Card>

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { ListRow } from "@/components/ui";
+import { BadgeRow } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import type { ListedMovement } from "@/hooks/api/useMovements";
 import { useFormat } from "@/hooks/useFormat";
@@ -42,13 +42,13 @@ export function MovementRow({ movement }: { movement: ListedMovement }): ReactEl
   }
 
   return (
-    <ListRow
+    <BadgeRow
       icon={MOVEMENT_ICONS[type]}
       iconTone={isReversed ? "neutral" : MOVEMENT_TONES[type]}
       title={describeLines(isReversed ? lines : activeLines)}
       subtitle={joinDetails(...details)}
       strikethrough={isReversed}
-      right={<MovementBadge movement={movement} />}
+      badge={<MovementBadge movement={movement} />}
       chevron={false}
       onPress={openMovement}
       testID="movement-row"

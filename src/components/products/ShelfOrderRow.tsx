@@ -46,9 +46,7 @@ export function ShelfOrderRow({
           )}
         </View>
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={1}>
-            {name}
-          </Text>
+          <Text weight="semibold">{name}</Text>
           <Text variant="caption" tone="muted" numberOfLines={1}>
             {priceText}
           </Text>

@@ -68,8 +68,8 @@ export function ExportScreen(): ReactElement {
 
   return (
     <Screen title={t("export.title")} subtitle={selection.rangeLabel} back footer={footer}>
-      <SectionFilter value={section} onChange={setSection} />
       <PeriodFilter selection={selection} />
+      <SectionFilter value={section} onChange={setSection} />
       <SectionHeading title={t("export.contents")} />
       <RowGroup>
         {SHEETS.map(({ name, icon }) => (

@@ -44,8 +44,8 @@ export const StockRow = memo(function StockRow({
             </View>
           ) : null}
           {pendingLabel ? (
-            <View className="rounded-2xl bg-warning-tint px-2">
-              <Text variant="caption" weight="semibold" tone="warning">
+            <View className="rounded-2xl bg-panel px-2">
+              <Text variant="caption" weight="semibold" tone="neutral">
                 {pendingLabel}
               </Text>
             </View>

@@ -1,5 +1,5 @@
 import { Stack, useNavigation } from "expo-router";
-import { useEffect, useState, type ReactElement, type ReactNode } from "react";
+import { useEffect, useState, type ComponentProps, type ReactElement, type ReactNode } from "react";
 import { View } from "react-native";
 
 import { useApiQuery } from "@/hooks/api";
@@ -8,13 +8,13 @@ import { useAccountStore } from "@/stores/accountStore";
 import { QueryFallback } from "./QueryFallback";
 import { STACK_SCREEN_OPTIONS } from "./stackOptions";
 
-interface SignedInStackProps {
+interface SignedInStackProps extends Pick<ComponentProps<typeof Stack>, "screenLayout"> {
   /** Rendered above every screen of the stack. */
   overlay?: ReactNode;
 }
 
 /** A stack that belongs to one sign-in: another token unmounts it and resets the history. */
-export function SignedInStack({ overlay }: SignedInStackProps): ReactElement | null {
+export function SignedInStack({ overlay, screenLayout }: SignedInStackProps): ReactElement | null {
   const navigation = useNavigation();
   const token = useAccountStore((state) => state.token);
   const [initialToken] = useState(token);
@@ -29,7 +29,7 @@ export function SignedInStack({ overlay }: SignedInStackProps): ReactElement | n
   if (!shopQuery.data) return <QueryFallback query={shopQuery} />;
   return (
     <View className="flex-1">
-      <Stack screenOptions={STACK_SCREEN_OPTIONS} />
+      <Stack screenOptions={STACK_SCREEN_OPTIONS} screenLayout={screenLayout} />
       {overlay}
     </View>
   );

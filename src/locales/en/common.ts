@@ -13,6 +13,7 @@ export const common = {
   share: "Share",
   all: "All",
   total: "Total",
+  inCurrency: "in {{currencyLabel}}",
   pending: "Pending",
   pin: "PIN",
   today: "Today",

@@ -5,7 +5,6 @@ export const dashboard = {
   chart: { title: "Sales, 7 days", today: "today" },
   sellers: {
     title: "Salespeople",
-    currency: "in {{currencyLabel}}",
     empty: "No session in this period. Salespeople appear here once they open one.",
   },
   setup: {

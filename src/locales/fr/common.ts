@@ -16,6 +16,7 @@ export const common: Translation<typeof english> = {
   share: "Partager",
   all: "Tout",
   total: "Total",
+  inCurrency: "en {{currencyLabel}}",
   pending: "En attente",
   pin: "Code PIN",
   today: "Aujourd’hui",
@@ -51,7 +52,7 @@ export const common: Translation<typeof english> = {
   },
   sessionStates: {
     open: "En cours",
-    handed_over: "Passation faite",
+    handed_over: "Terminé",
     validated: "Validé",
     closed: "Clôturé",
   },

@@ -4,7 +4,7 @@ import type { Translation } from "../translation";
 export const count: Translation<typeof english> = {
   title: "Inventaire",
   sheet: {
-    saved: "gardé sur ce téléphone",
+    saved: "brouillon gardé",
     startedAgo: "commencé {{age}}",
     staleDraft: "Dernière saisie {{age}}. Le rayon a pu changer.",
     progress: "{{counted}} sur {{total}}",

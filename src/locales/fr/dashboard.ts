@@ -2,13 +2,12 @@ import type { dashboard as english } from "../en/dashboard";
 import type { Translation } from "../translation";
 
 export const dashboard: Translation<typeof english> = {
-  title: "Tableau de bord",
+  title: "Bilan",
   changePeriod: "Période\u00a0: {{period}}",
   returnsByReason: "Retours par motif",
   chart: { title: "Ventes, 7 jours", today: "aujourd’hui" },
   sellers: {
     title: "Vendeurs",
-    currency: "en {{currencyLabel}}",
     empty:
       "Aucun service sur cette période. Les vendeurs apparaissent ici dès qu’ils en ouvrent un.",
   },
@@ -68,6 +67,6 @@ export const dashboard: Translation<typeof english> = {
       sold: "Aucune vente n’a été comptée",
       remaining: "Il ne reste aucun stock",
     },
-    emptyHint: "Choisissez une autre période ou un autre rayon sur le tableau de bord.",
+    emptyHint: "Choisissez une autre période ou un autre rayon dans le bilan.",
   },
 };

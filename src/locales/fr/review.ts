@@ -273,7 +273,7 @@ export const review: Translation<typeof english> = {
     add: "Ajouter un versement",
   },
   excuse: {
-    title: "Justifier une partie du manquant",
+    title: "Justifier un manquant",
     editTitle: "Modifier le montant justifié",
     description: "Le manquant reste de {{amount}}. La part justifiée s’affiche à côté.",
     amount: "Montant",

@@ -5,7 +5,7 @@ export const seller: Translation<typeof english> = {
   home: {
     greeting: "Bonjour, {{name}}",
     onDutySince: "depuis {{time}}",
-    quickCount: "Comptage rapide",
+    quickCount: "Comptage",
     handOver: "Passation",
     closing: "Terminer la journée",
     closingHint: "Comptez le restant quand personne ne prend la relève",

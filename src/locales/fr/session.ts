@@ -96,7 +96,7 @@ export const session: Translation<typeof english> = {
     declined: "Rejetée : la ligne reste à {{booked}}",
   },
   slip: {
-    action: "Imprimer ou partager la fiche",
+    action: "Imprimer ou partager",
     title: "Fiche de passation",
     outgoingSeller: "Vendeur sortant",
     incomingSeller: "Vendeur entrant",

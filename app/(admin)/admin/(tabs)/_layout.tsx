@@ -1,25 +1,9 @@
-import ChartColumn from "lucide-react-native/icons/chart-column";
-import ClipboardCheck from "lucide-react-native/icons/clipboard-check";
-import Croissant from "lucide-react-native/icons/croissant";
-import Ellipsis from "lucide-react-native/icons/ellipsis";
-import Users from "lucide-react-native/icons/users";
 import type { ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 
+import { useAdminTabs } from "@/components/admin/useAdminTabs";
 import { TabNavigator } from "@/components/ui";
 
 export default function AdminTabsLayout(): ReactElement {
-  const { t } = useTranslation("auth");
-  return (
-    <TabNavigator
-      railWhenWide
-      tabs={[
-        { name: "index", label: t("tabs.dashboard"), icon: ChartColumn },
-        { name: "sessions", label: t("tabs.sessions"), icon: ClipboardCheck },
-        { name: "products", label: t("tabs.products"), icon: Croissant },
-        { name: "users", label: t("tabs.users"), icon: Users },
-        { name: "more", label: t("tabs.more"), icon: Ellipsis },
-      ]}
-    />
-  );
+  const tabs = useAdminTabs();
+  return <TabNavigator railWhenWide tabs={tabs} />;
 }

@@ -89,7 +89,7 @@ const french: ExportLabels = {
   sections: { bakery: "Boulangerie", pastry: "Pâtisserie" },
   states: {
     open: "En cours",
-    handed_over: "Passation faite",
+    handed_over: "Terminé",
     validated: "Validé",
     closed: "Clôturé",
   },

@@ -1,7 +1,7 @@
 import type { SessionSummary } from "@fournil/domain";
 import type { ReactElement } from "react";
 
-import { Badge, ListRow, type Tone } from "@/components/ui";
+import { Badge, BadgeRow, type Tone } from "@/components/ui";
 import { joinDetails } from "@/utils/joinDetails";
 
 import { openSessionReview } from "../openSessionReview";
@@ -39,10 +39,10 @@ export function StatementRow({ session }: { session: SessionSummary }): ReactEle
   );
 
   return (
-    <ListRow
+    <BadgeRow
       title={formatDay(session.openedAt)}
       subtitle={`${status}\n${amounts}`}
-      right={<Badge {...describeResult(wording, session)} />}
+      badge={<Badge {...describeResult(wording, session)} />}
       onPress={() => openSessionReview(session.id)}
       testID="statement-session"
     />

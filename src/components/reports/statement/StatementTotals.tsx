@@ -1,24 +1,28 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { Notice, StatTile } from "@/components/ui";
+import { Notice, SectionHeading, StatTile } from "@/components/ui";
 
 import { useReportWording } from "../useReportWording";
 import { describeUnclosedSessions, type Statement } from "./statement";
 
 export function StatementTotals({ statement }: { statement: Statement }): ReactElement {
   const wording = useReportWording();
-  const { t, formatMoney, formatPercent, formatQuantity } = wording;
+  const { t, currencyLabel, formatAmount, formatPercent, formatQuantity } = wording;
   const { totals } = statement;
   const unclosedMessage = describeUnclosedSessions(wording, statement);
 
   return (
     <>
+      <SectionHeading
+        title={t("statement.summary")}
+        detail={t("common:inCurrency", { currencyLabel })}
+      />
       <View className="gap-2" testID="statement-totals">
         <View className="flex-row gap-2">
           <StatTile
             label={t("common:sold")}
-            value={formatMoney(totals.soldValue)}
+            value={formatAmount(totals.soldValue)}
             caption={t("statement.unitCount", {
               count: totals.soldQty,
               qty: formatQuantity(totals.soldQty),
@@ -26,7 +30,7 @@ export function StatementTotals({ statement }: { statement: Statement }): ReactE
           />
           <StatTile
             label={t("statement.shortfalls")}
-            value={formatMoney(totals.shortfall)}
+            value={formatAmount(totals.shortfall)}
             caption={t("statement.rate", { rate: formatPercent(totals.shortfallRate) })}
             tone={totals.shortfall > 0 ? "danger" : "good"}
           />
@@ -34,14 +38,14 @@ export function StatementTotals({ statement }: { statement: Statement }): ReactE
         <View className="flex-row gap-2">
           <StatTile
             label={t("statement.excused")}
-            value={formatMoney(totals.excused)}
+            value={formatAmount(totals.excused)}
             caption={t("statement.notExcusedAmount", {
-              amount: formatMoney(totals.remainingShortfall),
+              amount: formatAmount(totals.remainingShortfall),
             })}
           />
           <StatTile
             label={t("statement.surpluses")}
-            value={formatMoney(totals.surplus)}
+            value={formatAmount(totals.surplus)}
             caption={t("statement.summedApart")}
             tone={totals.surplus > 0 ? "info" : "neutral"}
           />

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
-import { Button, Text } from "@/components/ui";
+import { Button, Divider, Text } from "@/components/ui";
 import { useApiMutation } from "@/hooks/api";
 
 import { createSuccessHandler } from "../createSuccessHandler";
@@ -54,6 +54,9 @@ export function ReviewActions({ session }: { session: SessionDetail }): ReactEle
 
   return (
     <>
+      <View className="-mx-gutter -mt-2">
+        <Divider />
+      </View>
       {!isValidated && (
         <Text variant="caption" tone="muted" align="center">
           {blocker ?? t("blockers.notValidated")}

@@ -12,7 +12,7 @@ import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 
 import { useProductLabels } from "@/components/movements/useProductLabels";
-import { Button, Icon, joinClasses, Text } from "@/components/ui";
+import { Button, Icon, joinClasses, Text, useIsCompactLayout } from "@/components/ui";
 import { getSelectedButtonProps } from "@/components/ui/controls/getSelectedButtonProps";
 import { useFormat } from "@/hooks/useFormat";
 
@@ -25,18 +25,27 @@ interface RulingButtonProps {
   label: string;
   cost: string;
   selected: boolean;
+  /** Layout classes only. */
+  className?: string;
   onPress: () => void;
 }
 
-function RulingButton({ label, cost, selected, onPress }: RulingButtonProps): ReactElement {
+function RulingButton({
+  label,
+  cost,
+  selected,
+  className,
+  onPress,
+}: RulingButtonProps): ReactElement {
   return (
     <Pressable
       role="button"
       {...getSelectedButtonProps(selected)}
       onPress={onPress}
       className={joinClasses(
-        "min-h-control flex-1 items-center justify-center rounded-card border px-1 py-1.5 active:opacity-70",
+        "min-h-control items-center justify-center rounded-card border px-1 py-1.5 active:opacity-70",
         selected ? "border-accent bg-accent-tint" : "border-outline",
+        className,
       )}
     >
       {selected && <Icon icon={Check} size="xs" tone="accent" />}
@@ -60,6 +69,7 @@ export function DisputeCard({ session, dispute }: DisputeCardProps): ReactElemen
   const { formatMoney, formatQuantity } = useFormat();
   const { getProductName, formatPrice } = useProductLabels();
   const { values, summarizeCost } = useDisputeLabels(dispute);
+  const isCompact = useIsCompactLayout();
   const [selectedRuling, setSelectedRuling] = useState<Ruling | null>(null);
   const [isCorrecting, setIsCorrecting] = useState(false);
   const { productId, ruling, note, gapReturnedQty } = dispute;
@@ -83,13 +93,14 @@ export function DisputeCard({ session, dispute }: DisputeCardProps): ReactElemen
       isDecided={ruling !== null}
       testID="dispute-card"
     >
-      <View className="flex-row gap-1.5">
+      <View className={isCompact ? "gap-1.5" : "flex-row gap-1.5"}>
         {RULINGS.map((option) => (
           <RulingButton
             key={option}
             label={t(`dispute.options.${option}`, values)}
             cost={summarizeCost(option)}
             selected={option === ruling}
+            className={isCompact ? undefined : "flex-1"}
             onPress={() => setSelectedRuling(option)}
           />
         ))}

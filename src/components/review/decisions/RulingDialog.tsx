@@ -78,7 +78,7 @@ export function RulingDialog({
         />
         <KeyValueRow
           label={t(costs.shop < 0 ? "ruling.shopGain" : "ruling.shopLoss")}
-          value={formatMoney(Math.abs(costs.shop))}
+          value={costs.shop === 0 ? t("ruling.noChange") : formatMoney(Math.abs(costs.shop))}
           testID="shop-cost"
         />
       </Card>

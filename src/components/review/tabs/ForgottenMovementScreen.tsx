@@ -41,7 +41,7 @@ export function ForgottenMovementScreen({
   );
   const headerProps = {
     title: t(`forgotten.${type}.title`),
-    subtitle: `${sessionLabels.title} · ${sessionLabels.subtitle}`,
+    subtitle: `${getStaffName(session.sellerId)} · ${sessionLabels.subtitle}`,
   };
 
   function getDisabledReason(): string | undefined {

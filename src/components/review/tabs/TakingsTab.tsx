@@ -31,7 +31,6 @@ export function TakingsTab({ session }: { session: SessionDetail }): ReactElemen
           label={t("takings.add")}
           icon={Plus}
           variant="outline"
-          size="sm"
           onPress={() => router.push(formPath)}
         />
       )}
@@ -44,7 +43,6 @@ export function TakingsTab({ session }: { session: SessionDetail }): ReactElemen
           label={t("excuse.title")}
           icon={HandCoins}
           variant="outline"
-          size="sm"
           onPress={() => setExcuseDialog({})}
         />
       )}

@@ -28,8 +28,8 @@ export function SegmentedControl<Value extends string>({
   value,
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
-  const { width } = useWindowDimensions();
-  const textVariant = getTextVariant(width / options.length);
+  const { width, fontScale } = useWindowDimensions();
+  const textVariant = getTextVariant(width / fontScale / options.length);
 
   return (
     <View role="radiogroup" aria-label={label} className="flex-row flex-wrap rounded-card bg-panel">

@@ -10,7 +10,6 @@ import {
   View,
 } from "react-native";
 import Modal from "react-native-modal";
-import { useSafeAreaFrame } from "react-native-safe-area-context";
 
 import { IconButton } from "../controls/IconButton";
 import { KEYBOARD_SCROLL_PROPS } from "../layout/keyboardScrollProps";
@@ -48,7 +47,6 @@ export function Dialog({
   footer,
 }: DialogProps): ReactElement | null {
   const { t } = useTranslation("ui");
-  const frame = useSafeAreaFrame();
   const areDialogsHidden = useContext(DialogsHiddenContext);
   if (!visible || areDialogsHidden) return null;
 
@@ -58,19 +56,20 @@ export function Dialog({
       aria-label={title}
       animationIn="fadeIn"
       animationInTiming={FADE_DURATION_MS}
-      backdropTransitionInTiming={FADE_DURATION_MS}
-      backdropOpacity={0.55}
-      // A backdrop press only hides the keyboard, so an accidental one discards no input.
-      customBackdrop={
-        <Pressable aria-hidden tabIndex={-1} onPress={Keyboard.dismiss} className="flex-1 bg-ink" />
-      }
-      deviceWidth={frame.width}
-      deviceHeight={frame.height}
+      // The library's backdrop has a measured size, which does not follow a resized window.
+      hasBackdrop={false}
       statusBarTranslucent
       onBackButtonPress={onClose}
       onModalShow={() => onShow?.()}
       style={styles.modal}
     >
+      {/* A backdrop press only hides the keyboard, so an accidental one discards no input. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={Keyboard.dismiss}
+        className="absolute inset-0 bg-ink opacity-55"
+      />
       <KeyboardAvoidingView behavior="padding" style={styles.keyboardArea}>
         <View className="mb-3 mt-14 w-full max-w-md shrink self-center px-1.5 min-[360px]:px-gutter">
           <View className="shrink rounded-dialog bg-white">

@@ -12,6 +12,8 @@ export interface RowTextProps {
   strikethrough?: boolean;
   /** Line limit of both the title and the subtitle. Use 1 in rows of fixed height. */
   numberOfLines?: number;
+  /** A badge below the subtitle. */
+  below?: ReactNode;
 }
 
 export function RowText({
@@ -20,6 +22,7 @@ export function RowText({
   subtitleTone = "muted",
   strikethrough,
   numberOfLines,
+  below,
 }: RowTextProps): ReactElement {
   return (
     <View className="flex-1">
@@ -36,6 +39,7 @@ export function RowText({
           {subtitle}
         </Text>
       ) : null}
+      {below ? <View className="mt-1 flex-row">{below}</View> : null}
     </View>
   );
 }

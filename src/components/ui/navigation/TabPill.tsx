@@ -13,7 +13,7 @@ import type { TabItem, TabListProps } from "./tabs";
 const PILL_PADDING = 6;
 const ACTION_WIDTH_WITH_GAP = sizes.tabs + 8;
 const ICON_WIDTH_WITH_PADDING = 48;
-const AVERAGE_CHARACTER_WIDTH = 8;
+const AVERAGE_CHARACTER_WIDTH = 9;
 
 interface PillTabProps {
   tab: TabItem;
