@@ -39,7 +39,8 @@ function SignedResult({ sessionId }: { sessionId: string }): ReactElement {
     (dispute) => dispute.previousSessionId === sessionId,
   );
   const sessionPath = `/${role}/session/${sessionId}`;
-  const explanationPath = role === "seller" ? `/seller/explanation/${sessionId}` : sessionPath;
+  const explanationPath =
+    role === "seller" ? `/seller/explanation/${sessionId}` : `${sessionPath}/explanation`;
 
   return (
     <>

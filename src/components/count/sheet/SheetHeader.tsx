@@ -5,6 +5,7 @@ import { useTranslation } from "react-i18next";
 import { IconButton, ScreenHeader } from "@/components/ui";
 import { useDraftAge } from "@/hooks/count/useDraftAge";
 import type { SheetDraft } from "@/services/count/sheetDraft";
+import { joinDetails } from "@/utils/joinDetails";
 
 interface SheetHeaderProps {
   draft: SheetDraft;
@@ -30,7 +31,7 @@ export function SheetHeader({
   return (
     <ScreenHeader
       title={title}
-      subtitle={[subtitle, showsDraftStatus && draftStatus].filter(Boolean).join(" · ")}
+      subtitle={joinDetails(subtitle, showsDraftStatus && draftStatus)}
       onBack={onBack}
       right={
         <IconButton icon={Search} label={t("search.open")} onPress={onSearch} className="-mx-2" />

@@ -4,6 +4,7 @@ import type { TFunction } from "i18next";
 import type { Formatters } from "@/hooks/useFormat";
 import { formatExpression, hasOperator } from "@/services/count/expression";
 import { getLineNote, getMovedQty, type LineNote, type Sheet } from "@/services/count/sheet";
+import { joinDetails } from "@/utils/joinDetails";
 
 /** `t` and `format` are passed down, so that mounting a row subscribes to neither. */
 export interface LineProps {
@@ -31,11 +32,10 @@ function getNoteText({ sheet, product, t }: LineProps): string | undefined {
 export function getLineCaption(line: LineProps): string {
   const { sheet, product, format, t } = line;
   const entry = sheet.draft.getEntry(product.id);
-  const parts = [
+  return joinDetails(
     format.formatMoney(product.unitPrice),
     getNoteText(line),
     entry && hasOperator(entry.expression) && formatExpression(entry.expression),
     entry && entry.soldQty > 0 && t("line.soldSince", { count: entry.soldQty }),
-  ];
-  return parts.filter(Boolean).join(" · ");
+  );
 }
