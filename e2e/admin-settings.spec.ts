@@ -29,3 +29,14 @@ test("the owner changes the settings", async ({ shop, openPhone }) => {
     await expect(page.getByLabel("Currency")).not.toBeEditable();
   });
 });
+
+test("the side rail asks before it leaves unsaved settings", async ({ staff, openPhone }) => {
+  const page = await openPhone(staff.owner, { viewport: { width: 1280, height: 800 } });
+  await openMoreLink(page, "Settings");
+  await page.getByLabel("Business name").fill("Au Bon Pain");
+
+  await openTab(page, "Products");
+  await pressButton(page, "Leave");
+
+  await expect(page.getByTestId("product-list")).toBeVisible();
+});
