@@ -64,7 +64,7 @@ test("a pending line can be corrected during an outage", async ({
   await page.getByTestId("quantity-row").click();
   await page.getByLabel("Right quantity").fill("50");
   await page.getByLabel("Note").fill("One zero too many");
-  await getButton(page, "Correct the line").click();
+  await pressButton(page, "Correct the line");
   await expect(page.getByTestId("quantity-row")).toContainText("Corrected to 50");
 
   await server.start();
