@@ -133,19 +133,19 @@ test("a product's history has a running balance, which a quick count extends", a
   const page = await openPhone(staff.aicha);
 
   await getStockRow(page, "Baguette").click();
-  await expect(page.getByTestId("story-step")).toHaveText([
+  await expect(page.getByTestId("history-step")).toHaveText([
     /^Found 10\d\d:\d\d · Aïcha/,
     /^Received \+50\d\d:\d\d · Samuel/,
     /^Counted 22.*38 sold so far/,
     /^Returned −5.*Samuel · Damaged/,
   ]);
-  await expect(page.getByTestId("story-balance")).toHaveText(["10", "60", "22", "17"]);
-  await expect(getVisibleElement(page, "story-sold")).toHaveText("Sold so far385,700 FCFA");
+  await expect(page.getByTestId("history-balance")).toHaveText(["10", "60", "22", "17"]);
+  await expect(getVisibleElement(page, "history-sold")).toHaveText("Sold so far385,700 FCFA");
   await expectAccessible(page);
 
   await pressButton(page, "Count this product");
   await enterQuantities(page, [7]);
-  await expect(getVisibleElement(page, "story-balance").last()).toHaveText("7");
+  await expect(getVisibleElement(page, "history-balance").last()).toHaveText("7");
   await pressButton(page, "Back");
   await expect(getVisibleElement(page, "home-expected")).toHaveText("7,200");
 });

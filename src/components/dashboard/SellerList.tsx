@@ -2,7 +2,7 @@ import type { Dashboard } from "@fournil/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { useReportWording } from "@/components/reports/useReportWording";
+import { useReportFormatters } from "@/components/reports/useReportFormatters";
 import { Badge, BadgeRow, Card, RowGroup, SectionHeading, Text } from "@/components/ui";
 import { useShop } from "@/hooks/api";
 import { joinDetails } from "@/utils/joinDetails";
@@ -15,7 +15,7 @@ interface SellerListProps {
 }
 
 function ShortfallBadge({ seller }: { seller: SellerTotals }): ReactElement {
-  const { t, formatAmount, formatPercent } = useReportWording();
+  const { t, formatAmount, formatPercent } = useReportFormatters();
   if (!seller.hasEndedSession) return <Badge label={t("result.onDuty")} tone="accent" />;
   if (seller.shortfall === 0) return <Badge label={t("result.noShortfall")} tone="good" />;
 
@@ -32,7 +32,7 @@ function SellerRow({
   seller: SellerTotals;
   onPress: () => void;
 }): ReactElement {
-  const { t, formatAmount, getStaffName } = useReportWording();
+  const { t, formatAmount, getStaffName } = useReportFormatters();
   const section = useShop().staff.find(({ id }) => id === seller.sellerId)?.section;
 
   return (
@@ -53,7 +53,7 @@ function SellerRow({
 
 export function SellerList({ sellers, onPress }: SellerListProps): ReactElement {
   const { t } = useTranslation(["dashboard", "common"]);
-  const { currencyLabel } = useReportWording();
+  const { currencyLabel } = useReportFormatters();
 
   return (
     <>

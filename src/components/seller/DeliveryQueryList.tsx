@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeSessionProduct } from "@/components/session/describeDispute";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { RowGroup, SectionHeading, Text } from "@/components/ui";
 
 import { DeliveryQueryStatus } from "./DeliveryQueryStatus";
@@ -20,7 +20,7 @@ export function DeliveryQueryList({
   pendingIds,
   productId,
 }: DeliveryQueryListProps): ReactElement | null {
-  const wording = useSessionWording();
+  const formatters = useSessionFormatters();
   const queries = session.deliveryQueries.filter(
     (query) => productId === undefined || query.productId === productId,
   );
@@ -28,12 +28,12 @@ export function DeliveryQueryList({
 
   return (
     <>
-      <SectionHeading title={wording.t("queries.title")} />
+      <SectionHeading title={formatters.t("queries.title")} />
       <RowGroup>
         {queries.map((query) => (
           <View key={query.id} className="gap-1 px-3.5 py-3">
             <Text weight="semibold">
-              {describeSessionProduct(wording, session, query.productId)}
+              {describeSessionProduct(formatters, session, query.productId)}
             </Text>
             <DeliveryQueryStatus query={query} isPending={pendingIds.has(query.id)} />
           </View>

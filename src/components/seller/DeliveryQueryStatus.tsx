@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { View } from "react-native";
 
 import { describeAuthorship } from "@/components/session/describeLine";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { Badge, Text } from "@/components/ui";
 
 const STATUS_TONES = { unanswered: "warning", upheld: "good", declined: "neutral" } as const;
@@ -15,8 +15,8 @@ interface DeliveryQueryStatusProps {
 
 /** What the seller claimed of a delivery, and the administrator's answer. */
 export function DeliveryQueryStatus({ query, isPending }: DeliveryQueryStatusProps): ReactElement {
-  const wording = useSessionWording();
-  const { t, formatQuantity } = wording;
+  const formatters = useSessionFormatters();
+  const { t, formatQuantity } = formatters;
   const { answeredBy, answeredAt, answerNote, note } = query;
   const status = query.answer ?? "unanswered";
   const quantities = {
@@ -35,7 +35,7 @@ export function DeliveryQueryStatus({ query, isPending }: DeliveryQueryStatusPro
       />
       {answeredAt !== null && (
         <Text variant="caption" tone="muted">
-          {describeAuthorship(wording, {
+          {describeAuthorship(formatters, {
             createdBy: answeredBy,
             createdAt: answeredAt,
             note: answerNote,

@@ -5,7 +5,7 @@ import { View } from "react-native";
 
 import { PendingBadge } from "@/components/offline/PendingBadge";
 import { describeAuthorship } from "@/components/session/describeLine";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { Badge, ChipRow, Text } from "@/components/ui";
 import { joinDetails } from "@/utils/joinDetails";
 
@@ -38,8 +38,8 @@ export function DeliveryRow({
   onQuery,
 }: DeliveryRowProps): ReactElement {
   const { t } = useTranslation(["seller", "common"]);
-  const wording = useSessionWording();
-  const { formatMoney, formatQuantity, formatTime, getStaffName } = wording;
+  const formatters = useSessionFormatters();
+  const { formatMoney, formatQuantity, formatTime, getStaffName } = formatters;
   const { type, reason, occurredAt, createdBy, isCorrection } = movement;
   const { qty, reversal } = line;
   const productName = product?.name ?? "";
@@ -49,7 +49,7 @@ export function DeliveryRow({
   const canQuery = type === "receipt" && !isReversed && !isPending && !hasOpenQuery;
   const details = [
     product && formatMoney(product.unitPrice),
-    t(`story.steps.${type}`),
+    t(`history.steps.${type}`),
     reason && t(`common:returnReasons.${reason}`),
     formatTime(occurredAt),
     getStaffName(createdBy),
@@ -77,7 +77,7 @@ export function DeliveryRow({
         <Text variant="caption" tone="warning">
           {t("deliveries.reversed", {
             quantity: formatQuantity(reversal.correctedQty),
-            author: describeAuthorship(wording, reversal),
+            author: describeAuthorship(formatters, reversal),
           })}
         </Text>
       )}
@@ -87,7 +87,7 @@ export function DeliveryRow({
       <ChipRow>
         {isNew && <Badge label={t("deliveries.new")} tone="info" />}
         {isPending && <PendingBadge />}
-        {isCorrection && <Badge label={t("story.corrected")} />}
+        {isCorrection && <Badge label={t("history.corrected")} />}
         {canQuery && (
           <QueryDeliveryChip
             delivery={{ lineId: line.id, productName, bookedQty: qty, occurredAt }}

@@ -6,7 +6,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { describeExcusedTotals } from "@/components/session/describeResult";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { QueryFallback } from "@/components/shell/QueryFallback";
 import {
   Card,
@@ -25,8 +25,8 @@ import { SessionRow } from "./SessionRow";
 
 function MonthTotals({ totals }: { totals: AggregateTotals }): ReactElement {
   const { t } = useTranslation("seller");
-  const wording = useSessionWording();
-  const { currencyLabel, formatAmount, formatPercent } = wording;
+  const formatters = useSessionFormatters();
+  const { currencyLabel, formatAmount, formatPercent } = formatters;
 
   return (
     <View className="gap-2">
@@ -57,7 +57,7 @@ function MonthTotals({ totals }: { totals: AggregateTotals }): ReactElement {
       </View>
       {totals.excused > 0 && (
         <Card padded={false} className="px-3 py-1.5">
-          {describeExcusedTotals(wording, totals).map((row) => (
+          {describeExcusedTotals(formatters, totals).map((row) => (
             <KeyValueRow key={row.label} {...row} />
           ))}
         </Card>

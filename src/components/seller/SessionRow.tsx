@@ -8,7 +8,7 @@ import { Pressable, View } from "react-native";
 import { BalanceBadge } from "@/components/session/BalanceBadge";
 import { SessionStateBadge } from "@/components/session/SessionStateBadge";
 import { useSessionPeriod } from "@/components/session/useSessionPeriod";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { Badge, Icon, Text } from "@/components/ui";
 
 interface SessionRowProps {
@@ -17,7 +17,7 @@ interface SessionRowProps {
 
 function SessionBadges({ session }: SessionRowProps): ReactElement {
   const { t } = useTranslation("seller");
-  const wording = useSessionWording();
+  const formatters = useSessionFormatters();
   const { totals, disputeCount = 0, unruledDisputeCount = 0, unansweredQueryCount = 0 } = session;
   const ruledCount = disputeCount - unruledDisputeCount;
 
@@ -26,7 +26,7 @@ function SessionBadges({ session }: SessionRowProps): ReactElement {
       <SessionStateBadge session={session} />
       {session.cutOffAt !== null && <BalanceBadge totals={totals} />}
       {totals.excused > 0 && (
-        <Badge label={t("sessions.excused", { amount: wording.formatMoney(totals.excused) })} />
+        <Badge label={t("sessions.excused", { amount: formatters.formatMoney(totals.excused) })} />
       )}
       {unruledDisputeCount > 0 && (
         <Badge label={t("sessions.unruled", { count: unruledDisputeCount })} tone="warning" />
@@ -40,7 +40,7 @@ function SessionBadges({ session }: SessionRowProps): ReactElement {
 }
 
 export function SessionRow({ session }: SessionRowProps): ReactElement {
-  const { t, formatDay, formatMoney } = useSessionWording();
+  const { t, formatDay, formatMoney } = useSessionFormatters();
   const formatPeriod = useSessionPeriod();
   const soldLabel = session.cutOffAt === null ? t("result.soldSoFar") : t("common:sold");
 

@@ -49,32 +49,32 @@ export function StockStepRow({
     getStaffName(step.createdBy),
     reason && t(`common:returnReasons.${reason}`),
     revealsSales &&
-      t("story.soldSoFar", { count: step.soldSoFar, quantity: formatQuantity(step.soldSoFar) }),
+      t("history.soldSoFar", { count: step.soldSoFar, quantity: formatQuantity(step.soldSoFar) }),
     movement &&
       movement.qty !== step.qty &&
-      t("story.partlyReturned", { quantity: formatQuantity(movement.qty) }),
+      t("history.partlyReturned", { quantity: formatQuantity(movement.qty) }),
   ];
 
   return (
-    <View className="px-3.5 py-2.5" testID="story-step">
+    <View className="px-3.5 py-2.5" testID="history-step">
       <View className="flex-row items-center gap-2.5">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">
           <Text weight="semibold">
-            {`${t(`story.steps.${step.kind}`)} ${sign}${formatQuantity(step.qty)}`}
+            {`${t(`history.steps.${step.kind}`)} ${sign}${formatQuantity(step.qty)}`}
           </Text>
           <Text variant="caption" tone="muted">
             {joinDetails(...details)}
           </Text>
         </View>
-        <Text variant="title" tabular testID="story-balance">
+        <Text variant="title" tabular testID="history-balance">
           {formatQuantity(step.balance)}
         </Text>
       </View>
       <View className="pl-[50px]">
         <ChipRow>
           {isPending && <PendingBadge />}
-          {movement?.sourceId ? <Badge label={t("story.corrected")} /> : null}
+          {movement?.sourceId ? <Badge label={t("history.corrected")} /> : null}
           {action}
         </ChipRow>
       </View>

@@ -4,12 +4,12 @@ import type { ReactElement } from "react";
 import { Badge } from "@/components/ui";
 
 import { describeBalance } from "./describeResult";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 export function BalanceBadge({ totals }: { totals: SessionTotals }): ReactElement {
-  const wording = useSessionWording();
-  const { label, amount, tone } = describeBalance(wording, totals);
+  const formatters = useSessionFormatters();
+  const { label, amount, tone } = describeBalance(formatters, totals);
   return (
-    <Badge label={amount > 0 ? `${label} ${wording.formatMoney(amount)}` : label} tone={tone} />
+    <Badge label={amount > 0 ? `${label} ${formatters.formatMoney(amount)}` : label} tone={tone} />
   );
 }

@@ -4,15 +4,15 @@ import type { ReactElement } from "react";
 import { ListRow, RowGroup, SectionHeading, Text } from "@/components/ui";
 
 import { describeAuthorship } from "./describeLine";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 interface ExcuseListProps extends Pick<SessionView, "excuses"> {
   onEdit?: (excuse: Excuse) => void;
 }
 
 export function ExcuseList({ excuses, onEdit }: ExcuseListProps): ReactElement | null {
-  const wording = useSessionWording();
-  const { t } = wording;
+  const formatters = useSessionFormatters();
+  const { t } = formatters;
   // An entry of 0 only withdraws the excuse that it replaces.
   const grantedExcuses = excuses.filter(({ amount }) => amount > 0);
   if (grantedExcuses.length === 0) return null;
@@ -25,12 +25,12 @@ export function ExcuseList({ excuses, onEdit }: ExcuseListProps): ReactElement |
           <ListRow
             key={excuse.id}
             title={t(`common:excuseReasons.${excuse.reason}`)}
-            subtitle={excuse.isVoided ? t("excuseVoided") : describeAuthorship(wording, excuse)}
+            subtitle={excuse.isVoided ? t("excuseVoided") : describeAuthorship(formatters, excuse)}
             strikethrough={excuse.isVoided}
             onPress={onEdit && !excuse.isVoided ? () => onEdit(excuse) : undefined}
             right={
               <Text weight="semibold" tabular strikethrough={excuse.isVoided}>
-                {wording.formatMoney(excuse.amount)}
+                {formatters.formatMoney(excuse.amount)}
               </Text>
             }
           />

@@ -5,34 +5,34 @@ import { View } from "react-native";
 import { Text } from "@/components/ui";
 
 import { describeLineSum, describeRemark } from "./describeLine";
-import type { SessionWording } from "./useSessionWording";
+import type { SessionFormatters } from "./useSessionFormatters";
 
 interface ExplainedLineRowProps extends ExplainedLine {
-  wording: SessionWording;
+  formatters: SessionFormatters;
 }
 
 export const ExplainedLineRow = memo(function ExplainedLineRow({
   line,
   remarks,
-  wording,
+  formatters,
 }: ExplainedLineRowProps): ReactElement {
   return (
     <View className="gap-1 px-3.5 py-3" testID="explained-line">
       <View className="flex-row items-start gap-3">
         <Text weight="semibold" className="flex-1">
-          {wording.getProductName(line.productId)}
+          {formatters.getProductName(line.productId)}
           <Text variant="caption" tone="muted">
-            {` ·\u00a0${wording.formatMoney(line.unitPrice)}`}
+            {` ·\u00a0${formatters.formatMoney(line.unitPrice)}`}
           </Text>
         </Text>
         <Text weight="bold" align="right" tabular>
-          {wording.formatMoney(line.expected)}
+          {formatters.formatMoney(line.expected)}
         </Text>
       </View>
-      <Text variant="label">{describeLineSum(wording, line)}</Text>
+      <Text variant="label">{describeLineSum(formatters, line)}</Text>
       {remarks.map((remark, index) => (
         <Text key={index} variant="caption" tone="warning">
-          {describeRemark(wording, remark)}
+          {describeRemark(formatters, remark)}
         </Text>
       ))}
     </View>

@@ -5,11 +5,11 @@ import { View } from "react-native";
 import { KeyValueRow, RowGroup, SectionHeading, Text } from "@/components/ui";
 
 import { describeAuthorship } from "./describeLine";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 function ResultChangeRow({ change }: { change: ResultChange }): ReactElement {
-  const wording = useSessionWording();
-  const { t } = wording;
+  const formatters = useSessionFormatters();
+  const { t } = formatters;
   const deltas = [
     { label: t("common:expected"), amount: change.expectedDelta },
     { label: t("common:collected"), amount: change.collectedDelta },
@@ -21,14 +21,14 @@ function ResultChangeRow({ change }: { change: ResultChange }): ReactElement {
       <Text weight="semibold">{t(`changes.causes.${change.cause}`)}</Text>
       {change.productIds.length > 0 && (
         <Text variant="label" numberOfLines={3}>
-          {change.productIds.map(wording.getProductName).join(", ")}
+          {change.productIds.map(formatters.getProductName).join(", ")}
         </Text>
       )}
       <Text variant="caption" tone="muted">
-        {describeAuthorship(wording, change)}
+        {describeAuthorship(formatters, change)}
       </Text>
       {deltas.map(({ label, amount }) => (
-        <KeyValueRow key={label} label={label} value={wording.formatMoneyDelta(amount)} />
+        <KeyValueRow key={label} label={label} value={formatters.formatMoneyDelta(amount)} />
       ))}
       {deltas.length === 0 && <Text variant="label">{t("changes.sameAmounts")}</Text>}
     </View>
@@ -37,7 +37,7 @@ function ResultChangeRow({ change }: { change: ResultChange }): ReactElement {
 
 /** Who changed a signed result, when, why and by how much. */
 export function ResultChangeList({ changes }: { changes: ResultChange[] }): ReactElement | null {
-  const { t } = useSessionWording();
+  const { t } = useSessionFormatters();
   if (changes.length === 0) return null;
 
   return (

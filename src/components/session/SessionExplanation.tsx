@@ -16,15 +16,15 @@ import { describeBalance, describeExcusedTotals, describeItemCount } from "./des
 import { ExcuseList } from "./ExcuseList";
 import { ExplainedLineRow } from "./ExplainedLineRow";
 import { ResultChangeList } from "./ResultChangeList";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 const MIN_SEARCHABLE_LINE_COUNT = 8;
 const INITIAL_ROW_COUNT = 8;
 
 function BalanceSum({ session: { totals, cutOffAt } }: { session: SessionView }): ReactElement {
-  const wording = useSessionWording();
-  const { t, formatMoney } = wording;
-  const balance = describeBalance(wording, totals);
+  const formatters = useSessionFormatters();
+  const { t, formatMoney } = formatters;
+  const balance = describeBalance(formatters, totals);
 
   return (
     <Card variant="tinted" testID="balance-sum">
@@ -44,7 +44,7 @@ function BalanceSum({ session: { totals, cutOffAt } }: { session: SessionView })
           />
         </>
       )}
-      {describeExcusedTotals(wording, totals).map((row) => (
+      {describeExcusedTotals(formatters, totals).map((row) => (
         <KeyValueRow key={row.label} {...row} />
       ))}
     </Card>
@@ -53,8 +53,8 @@ function BalanceSum({ session: { totals, cutOffAt } }: { session: SessionView })
 
 /** How a session's result follows from its records. Its `Screen` needs `scroll={false}`. */
 export function SessionExplanation({ session }: { session: SessionView }): ReactElement {
-  const wording = useSessionWording();
-  const { t, getProductName } = wording;
+  const formatters = useSessionFormatters();
+  const { t, getProductName } = formatters;
   const [searchText, setSearchText] = useState("");
   const lines = useMemo(() => explainSessionLines(session), [session]);
   const matchingLines = useMemo(() => {
@@ -66,7 +66,7 @@ export function SessionExplanation({ session }: { session: SessionView }): React
     <CardList
       data={matchingLines}
       keyExtractor={({ line }) => line.productId}
-      renderItem={({ item }) => <ExplainedLineRow {...item} wording={wording} />}
+      renderItem={({ item }) => <ExplainedLineRow {...item} formatters={formatters} />}
       initialNumToRender={INITIAL_ROW_COUNT}
       header={
         <>
@@ -75,7 +75,7 @@ export function SessionExplanation({ session }: { session: SessionView }): React
           <ExcuseList excuses={session.excuses} />
           <SectionHeading
             title={t("explanation.products")}
-            detail={describeItemCount(wording, session.totals.soldQty)}
+            detail={describeItemCount(formatters, session.totals.soldQty)}
           />
           {lines.length >= MIN_SEARCHABLE_LINE_COUNT && (
             <SearchField value={searchText} onChange={setSearchText} />

@@ -5,10 +5,10 @@ import { Screen } from "@/components/ui";
 
 import { SessionExplanation } from "./SessionExplanation";
 import { useSessionPeriod } from "./useSessionPeriod";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 export function SessionExplanationScreen({ session }: { session: SessionView }): ReactElement {
-  const { t, getStaffName, formatDay } = useSessionWording();
+  const { t, getStaffName, formatDay } = useSessionFormatters();
   const formatPeriod = useSessionPeriod();
 
   return (

@@ -10,15 +10,15 @@ import {
   describeItemCount,
   describeMethodTotals,
 } from "./describeResult";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 interface SessionResultProps {
   session: Pick<SessionView, "totals" | "cutOffAt">;
 }
 
 function BalanceCard({ totals }: { totals: SessionTotals }): ReactElement {
-  const wording = useSessionWording();
-  const { label, detail, amount, tone } = describeBalance(wording, totals);
+  const formatters = useSessionFormatters();
+  const { label, detail, amount, tone } = describeBalance(formatters, totals);
 
   return (
     <Card variant="tinted" tone={tone} testID="result-balance">
@@ -33,18 +33,18 @@ function BalanceCard({ totals }: { totals: SessionTotals }): ReactElement {
         </View>
         <View className="max-w-[60%]">
           <Figure
-            value={wording.formatAmount(amount)}
+            value={formatters.formatAmount(amount)}
             size="lg"
             tone={tone}
             align="right"
             testID="result-balance-amount"
           />
           <Text variant="micro" tone={tone} align="right">
-            {wording.currencyLabel}
+            {formatters.currencyLabel}
           </Text>
         </View>
       </View>
-      {describeExcusedTotals(wording, totals).map((row) => (
+      {describeExcusedTotals(formatters, totals).map((row) => (
         <KeyValueRow key={row.label} {...row} />
       ))}
     </Card>
@@ -53,8 +53,8 @@ function BalanceCard({ totals }: { totals: SessionTotals }): ReactElement {
 
 /** A session's figures. The shortfall or surplus appears once the outgoing count is signed. */
 export function SessionResult({ session: { totals, cutOffAt } }: SessionResultProps): ReactElement {
-  const wording = useSessionWording();
-  const { t, formatMoney } = wording;
+  const formatters = useSessionFormatters();
+  const { t, formatMoney } = formatters;
   const isSigned = cutOffAt !== null;
 
   return (
@@ -62,7 +62,7 @@ export function SessionResult({ session: { totals, cutOffAt } }: SessionResultPr
       <Card>
         <KeyValueRow
           label={isSigned ? t("common:sold") : t("result.soldSoFar")}
-          value={describeItemCount(wording, totals.soldQty)}
+          value={describeItemCount(formatters, totals.soldQty)}
           testID="result-sold"
         />
         <KeyValueRow
@@ -71,7 +71,7 @@ export function SessionResult({ session: { totals, cutOffAt } }: SessionResultPr
           testID="result-expected"
         />
         <Divider className="my-2" />
-        {describeMethodTotals(wording, totals).map((row) => (
+        {describeMethodTotals(formatters, totals).map((row) => (
           <KeyValueRow key={row.label} {...row} />
         ))}
         <KeyValueRow

@@ -10,12 +10,12 @@ import { CAN_SHARE_DOCUMENTS, renderPage, type SafeHtml } from "@/services/print
 
 import { renderSlipBody, type SlipSession } from "./renderSlip";
 import { useSessionPeriod } from "./useSessionPeriod";
-import { useSessionWording } from "./useSessionWording";
+import { useSessionFormatters } from "./useSessionFormatters";
 
 /** A phone offers printing and sharing. A browser's print dialog has both, so it opens at once. */
 export function SlipButton({ session }: { session: SlipSession }): ReactElement {
-  const wording = useSessionWording();
-  const { t, formatDay, formatDayAndTime } = wording;
+  const formatters = useSessionFormatters();
+  const { t, formatDay, formatDayAndTime } = formatters;
   const formatPeriod = useSessionPeriod();
   const language = useLanguage();
   const { businessName } = useShop().settings;
@@ -32,7 +32,7 @@ export function SlipButton({ session }: { session: SlipSession }): ReactElement 
       businessName,
       title: t("slip.title"),
       subtitle: `${sectionName} · ${formatDay(session.openedAt, "date")} · ${formatPeriod(session)}`,
-      body: renderSlipBody(wording, session),
+      body: renderSlipBody(formatters, session),
       footer: t("slip.issuedAt", { time: formatDayAndTime(getServerNow(), "date") }),
     });
   }

@@ -6,11 +6,11 @@ import {
   type SessionView,
 } from "@fournil/domain";
 
-import type { SessionWording } from "./useSessionWording";
+import type { SessionFormatters } from "./useSessionFormatters";
 
 /** "Baguette · 150 FCFA", at the price that the product had in `session`. */
 export function describeSessionProduct(
-  { getProductName, formatMoney }: SessionWording,
+  { getProductName, formatMoney }: SessionFormatters,
   session: Pick<SessionView, "lines">,
   productId: string,
 ): string {
@@ -19,8 +19,11 @@ export function describeSessionProduct(
   return line ? `${name} · ${formatMoney(line.unitPrice)}` : name;
 }
 
-export function describeDisputedCounts(wording: SessionWording, dispute: DisputeView): string {
-  const { t, formatQuantity, getStaffName } = wording;
+export function describeDisputedCounts(
+  formatters: SessionFormatters,
+  dispute: DisputeView,
+): string {
+  const { t, formatQuantity, getStaffName } = formatters;
   const values = {
     outgoingName: getStaffName(dispute.outgoingSellerId),
     outgoingQty: formatQuantity(dispute.outgoingQty),
@@ -33,7 +36,10 @@ export function describeDisputedCounts(wording: SessionWording, dispute: Dispute
     : t("disputes.counts", values);
 }
 
-export function describeRuling({ t, getStaffName }: SessionWording, dispute: DisputeView): string {
+export function describeRuling(
+  { t, getStaffName }: SessionFormatters,
+  dispute: DisputeView,
+): string {
   switch (dispute.ruling) {
     case null:
       return t("disputes.unruled");
@@ -48,7 +54,7 @@ export function describeRuling({ t, getStaffName }: SessionWording, dispute: Dis
 
 /** What the ruling did, or could do, to the expected amount of the session `sessionId`. */
 export function describeDisputeEffect(
-  { t, formatMoneyDelta }: SessionWording,
+  { t, formatMoneyDelta }: SessionFormatters,
   dispute: DisputeView,
   sessionId: string,
 ): string {

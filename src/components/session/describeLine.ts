@@ -1,6 +1,6 @@
 import type { Correction, CountSide, DisputeView, LineRemark, SessionLine } from "@fournil/domain";
 
-import type { SessionWording } from "./useSessionWording";
+import type { SessionFormatters } from "./useSessionFormatters";
 
 /** Joins `terms` so that a line can break between two of them, but not inside one. */
 function joinTerms(terms: string[], separator: string): string {
@@ -8,8 +8,8 @@ function joinTerms(terms: string[], separator: string): string {
 }
 
 /** "10 found + 50 received − 5 returned − 15 left = 40 sold × 150" */
-export function describeLineSum(wording: SessionWording, line: SessionLine): string {
-  const { t, formatAmount, formatQuantity } = wording;
+export function describeLineSum(formatters: SessionFormatters, line: SessionLine): string {
+  const { t, formatAmount, formatQuantity } = formatters;
   const describeTerm = (
     term: "found" | "received" | "returned" | "left" | "sold",
     count: number,
@@ -32,20 +32,20 @@ export function describeLineSum(wording: SessionWording, line: SessionLine): str
 
 /** "Pauline, Thu 7 Jan, 15:20: “Recounted together”" */
 export function describeAuthorship(
-  { t, getStaffName, formatDayAndTime }: SessionWording,
+  { t, getStaffName, formatDayAndTime }: SessionFormatters,
   record: { createdBy: string | null; createdAt: string; note?: string | null },
 ): string {
   const author = `${getStaffName(record.createdBy)}, ${formatDayAndTime(record.createdAt)}`;
   return record.note ? t("withNote", { text: author, note: record.note }) : author;
 }
 
-function describeCorrection(wording: SessionWording, correction: Correction): string {
+function describeCorrection(formatters: SessionFormatters, correction: Correction): string {
   const { field, previousValue, value } = correction;
-  const formatValue = field === "price" ? wording.formatMoney : wording.formatQuantity;
-  return wording.t(`remarks.correction.${field}`, {
+  const formatValue = field === "price" ? formatters.formatMoney : formatters.formatQuantity;
+  return formatters.t(`remarks.correction.${field}`, {
     from: formatValue(previousValue),
     to: formatValue(value),
-    author: describeAuthorship(wording, correction),
+    author: describeAuthorship(formatters, correction),
   });
 }
 
@@ -59,11 +59,11 @@ function getOpposingCount(
     : { sellerId: dispute.incomingSellerId, qty: dispute.incomingQty };
 }
 
-export function describeRemark(wording: SessionWording, remark: LineRemark): string {
-  const { t, formatMoney, formatQuantity, formatTime, getStaffName } = wording;
+export function describeRemark(formatters: SessionFormatters, remark: LineRemark): string {
+  const { t, formatMoney, formatQuantity, formatTime, getStaffName } = formatters;
   switch (remark.kind) {
     case "correction":
-      return describeCorrection(wording, remark.correction);
+      return describeCorrection(formatters, remark.correction);
     case "late_delivery":
       return t("remarks.lateDelivery", {
         from: formatQuantity(remark.signedQty),

@@ -2,7 +2,7 @@ import { PAYMENT_METHODS, type SessionTotals } from "@fournil/domain";
 
 import type { Tone } from "@/components/ui";
 
-import type { SessionWording } from "./useSessionWording";
+import type { SessionFormatters } from "./useSessionFormatters";
 
 export interface LabelledValue {
   label: string;
@@ -18,7 +18,7 @@ export interface BalanceDescription {
 
 /** The shortfall or the surplus of a signed session, or that there is neither. */
 export function describeBalance(
-  { t, formatPercent }: SessionWording,
+  { t, formatPercent }: SessionFormatters,
   { shortfall, shortfallRate, surplus }: SessionTotals,
 ): BalanceDescription {
   if (shortfall > 0) {
@@ -35,7 +35,7 @@ export function describeBalance(
 
 /** The payment methods with an amount above 0. */
 export function describeMethodTotals(
-  { t, formatAmount }: SessionWording,
+  { t, formatAmount }: SessionFormatters,
   { collectedByMethod }: SessionTotals,
 ): LabelledValue[] {
   return PAYMENT_METHODS.filter((method) => collectedByMethod[method] > 0).map((method) => ({
@@ -45,7 +45,7 @@ export function describeMethodTotals(
 }
 
 export function describeExcusedTotals(
-  { t, formatMoney }: SessionWording,
+  { t, formatMoney }: SessionFormatters,
   { excused, remainingShortfall }: Pick<SessionTotals, "excused" | "remainingShortfall">,
 ): LabelledValue[] {
   if (excused === 0) return [];
@@ -55,6 +55,6 @@ export function describeExcusedTotals(
   ];
 }
 
-export function describeItemCount({ t, formatQuantity }: SessionWording, count: number): string {
+export function describeItemCount({ t, formatQuantity }: SessionFormatters, count: number): string {
   return t("result.itemCount", { count, quantity: formatQuantity(count) });
 }

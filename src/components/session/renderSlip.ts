@@ -11,7 +11,7 @@ import {
   describeMethodTotals,
   type LabelledValue,
 } from "./describeResult";
-import type { SessionWording } from "./useSessionWording";
+import type { SessionFormatters } from "./useSessionFormatters";
 
 export type SlipSession = SessionView & { seal?: string | null };
 
@@ -28,7 +28,10 @@ function findIncomingSellerId({ handovers, nextSession }: SessionView): string |
   return isHandedOver ? nextSession?.sellerId : undefined;
 }
 
-function listSigners({ t, getStaffName }: SessionWording, session: SessionView): LabelledValue[] {
+function listSigners(
+  { t, getStaffName }: SessionFormatters,
+  session: SessionView,
+): LabelledValue[] {
   const incomingSellerId = findIncomingSellerId(session);
   const absenceText = session.state === "open" ? t("slip.notSignedYet") : t("slip.noSuccessor");
   const signers: LabelledValue[] = [
@@ -45,9 +48,9 @@ function listSigners({ t, getStaffName }: SessionWording, session: SessionView):
   return signers;
 }
 
-function renderTotals(wording: SessionWording, { totals, cutOffAt }: SessionView): SafeHtml {
-  const { t, formatMoney } = wording;
-  const balance = describeBalance(wording, totals);
+function renderTotals(formatters: SessionFormatters, { totals, cutOffAt }: SessionView): SafeHtml {
+  const { t, formatMoney } = formatters;
+  const balance = describeBalance(formatters, totals);
   const balanceRow = renderRow(
     { label: balance.label, value: formatMoney(balance.amount) },
     totals.shortfall > 0 ? "total danger" : "total",
@@ -55,52 +58,55 @@ function renderTotals(wording: SessionWording, { totals, cutOffAt }: SessionView
   return html`<h2>${t("slip.result")}</h2>
     <table>
       ${[
-        renderRow({ label: t("common:sold"), value: describeItemCount(wording, totals.soldQty) }),
+        renderRow({
+          label: t("common:sold"),
+          value: describeItemCount(formatters, totals.soldQty),
+        }),
         renderRow({ label: t("common:expected"), value: formatMoney(totals.expected) }, "total"),
-        describeMethodTotals(wording, totals).map((row) => renderRow(row)),
+        describeMethodTotals(formatters, totals).map((row) => renderRow(row)),
         renderRow({ label: t("common:collected"), value: formatMoney(totals.collected) }, "total"),
         cutOffAt !== null && balanceRow,
-        describeExcusedTotals(wording, totals).map((row) => renderRow(row)),
+        describeExcusedTotals(formatters, totals).map((row) => renderRow(row)),
       ]}
     </table>`;
 }
 
-function renderLines(wording: SessionWording, session: SessionView): SafeHtml {
+function renderLines(formatters: SessionFormatters, session: SessionView): SafeHtml {
   const rows = explainSessionLines(session).map(
     ({ line, remarks }) =>
       html`<tr>
         <td>
-          <b>${wording.getProductName(line.productId)}</b>
-          <div>${describeLineSum(wording, line)}</div>
+          <b>${formatters.getProductName(line.productId)}</b>
+          <div>${describeLineSum(formatters, line)}</div>
           ${remarks.map(
-            (remark) => html`<div class="muted">${describeRemark(wording, remark)}</div>`,
+            (remark) => html`<div class="muted">${describeRemark(formatters, remark)}</div>`,
           )}
         </td>
-        <td class="number">${wording.formatMoney(line.expected)}</td>
+        <td class="number">${formatters.formatMoney(line.expected)}</td>
       </tr>`,
   );
-  return html`<h2>${wording.t("explanation.products")}</h2>
+  return html`<h2>${formatters.t("explanation.products")}</h2>
     <table>
       ${rows}
     </table>`;
 }
 
-function renderDisputes(wording: SessionWording, session: SessionView): SafeHtml {
+function renderDisputes(formatters: SessionFormatters, session: SessionView): SafeHtml {
   const paragraphs = session.disputes.map(
     (dispute) =>
       html`<p>
-        <b>${describeSessionProduct(wording, session, dispute.productId)}</b><br />
-        ${describeDisputedCounts(wording, dispute)} ${describeRuling(wording, dispute)}
+        <b>${describeSessionProduct(formatters, session, dispute.productId)}</b><br />
+        ${describeDisputedCounts(formatters, dispute)} ${describeRuling(formatters, dispute)}
       </p>`,
   );
-  return html`<h2>${wording.t("disputes.title")}</h2>
+  return html`<h2>${formatters.t("disputes.title")}</h2>
     ${paragraphs}`;
 }
 
 /** The body of a session's handover slip, for `renderPage`. */
-export function renderSlipBody(wording: SessionWording, session: SlipSession): SafeHtml {
-  const { t } = wording;
-  const signers = listSigners(wording, session);
+export function renderSlipBody(formatters: SessionFormatters, session: SlipSession): SafeHtml {
+  const { t } = formatters;
+  const signers = listSigners(formatters, session);
   const facts: LabelledValue[] = [
     ...signers,
     { label: t("slip.state"), value: t(`common:sessionStates.${session.state}`) },
@@ -110,8 +116,8 @@ export function renderSlipBody(wording: SessionWording, session: SlipSession): S
   return html`${facts.map(
       ({ label, value }) => html`<p><span class="muted">${label}</span> <b>${value}</b></p>`,
     )}
-    ${renderTotals(wording, session)}
-    ${session.disputes.length > 0 && renderDisputes(wording, session)}
-    ${renderLines(wording, session)}
+    ${renderTotals(formatters, session)}
+    ${session.disputes.length > 0 && renderDisputes(formatters, session)}
+    ${renderLines(formatters, session)}
     <div class="signatures">${signers.map(({ label }) => html`<div>${label}</div>`)}</div>`;
 }

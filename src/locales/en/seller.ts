@@ -106,7 +106,7 @@ export const seller = {
     },
     session: "Session of {{day}}",
   },
-  story: {
+  history: {
     title: "Product",
     subtitle: "{{price}} each",
     stock: "In stock",

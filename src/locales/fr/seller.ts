@@ -111,7 +111,7 @@ export const seller: Translation<typeof english> = {
     },
     session: "Service du {{day}}",
   },
-  story: {
+  history: {
     title: "Produit",
     subtitle: "{{price}} l’unité",
     stock: "En stock",

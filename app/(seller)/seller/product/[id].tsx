@@ -1,9 +1,9 @@
 import { useLocalSearchParams } from "expo-router";
 import type { ReactElement } from "react";
 
-import { ProductStoryScreen } from "@/components/seller/ProductStoryScreen";
+import { ProductHistoryScreen } from "@/components/seller/ProductHistoryScreen";
 
 export default function ProductRoute(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  return <ProductStoryScreen productId={id} />;
+  return <ProductHistoryScreen productId={id} />;
 }

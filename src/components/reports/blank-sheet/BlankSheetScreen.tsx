@@ -15,12 +15,12 @@ import { useProducts } from "@/hooks/api";
 
 import { NoProductsState } from "../NoProductsState";
 import { PrintActions, type PrintedContent } from "../PrintActions";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { renderBlankSheet } from "./renderBlankSheet";
 
 export function BlankSheetScreen(): ReactElement {
-  const wording = useReportWording();
-  const { t, formatMoney } = wording;
+  const formatters = useReportFormatters();
+  const { t, formatMoney } = formatters;
   const { products: allProducts, query } = useProducts();
   const [section, setSection] = useState<Section>("bakery");
   const products = allProducts.filter((product) => product.active && product.section === section);
@@ -30,7 +30,7 @@ export function BlankSheetScreen(): ReactElement {
     return {
       title: t("blankSheet.title"),
       subtitle: t(`common:sections.${section}`),
-      body: renderBlankSheet(wording, products),
+      body: renderBlankSheet(formatters, products),
     };
   }
 

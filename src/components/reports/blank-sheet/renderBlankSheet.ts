@@ -2,7 +2,7 @@ import { PAYMENT_METHODS, type Product } from "@fournil/domain";
 
 import { html, type SafeHtml } from "@/services/print";
 
-import type { ReportWording } from "../useReportWording";
+import type { ReportFormatters } from "../useReportFormatters";
 
 /** For products that are created after the sheet was printed. */
 const BLANK_ROW_COUNT = 3;
@@ -46,7 +46,7 @@ function renderBlankFields(labels: string[]): SafeHtml {
 }
 
 function renderProductTable(
-  { t, formatAmount, currencyLabel }: ReportWording,
+  { t, formatAmount, currencyLabel }: ReportFormatters,
   products: Product[],
 ): SafeHtml {
   const productHeaders = [
@@ -85,12 +85,13 @@ function renderProductTable(
 }
 
 /** One session on paper: its counts, movements and takings. `products` are in shelf order. */
-export function renderBlankSheet(wording: ReportWording, products: Product[]): SafeHtml {
-  const { t } = wording;
+export function renderBlankSheet(formatters: ReportFormatters, products: Product[]): SafeHtml {
+  const { t } = formatters;
   const sessionLabels = [t("print.date"), t("common:roles.seller"), t("print.hours")];
   const methodLabels = PAYMENT_METHODS.map((method) => t(`common:paymentMethods.${method}`));
 
-  return html`${STYLE} ${renderBlankFields(sessionLabels)} ${renderProductTable(wording, products)}
+  return html`${STYLE} ${renderBlankFields(sessionLabels)}
+    ${renderProductTable(formatters, products)}
     <section class="closing">
       <h2>${t("blankSheet.takings")}</h2>
       ${renderBlankFields([...methodLabels, t("common:total")])}

@@ -14,7 +14,7 @@ import { useStatement } from "@/hooks/api/useSessions";
 import { joinDetails } from "@/utils/joinDetails";
 
 import { PrintActions } from "../PrintActions";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { renderStatement } from "./renderStatement";
 import { StatementRow } from "./StatementRow";
 import { StatementTotals } from "./StatementTotals";
@@ -26,8 +26,8 @@ interface SellerStatementProps {
 }
 
 export function SellerStatement({ seller, month, filters }: SellerStatementProps): ReactElement {
-  const wording = useReportWording();
-  const { t, formatDay } = wording;
+  const formatters = useReportFormatters();
+  const { t, formatDay } = formatters;
   const isWide = useIsWideLayout();
   const query = useStatement(seller.id, month);
   const sessions = query.data?.sessions ?? [];
@@ -70,7 +70,7 @@ export function SellerStatement({ seller, month, filters }: SellerStatementProps
 
   const footer = statement && (
     <PrintActions
-      renderContent={() => ({ title, subtitle, body: renderStatement(wording, statement) })}
+      renderContent={() => ({ title, subtitle, body: renderStatement(formatters, statement) })}
     />
   );
 

@@ -5,11 +5,11 @@ import { Badge, BadgeRow, type Tone } from "@/components/ui";
 import { joinDetails } from "@/utils/joinDetails";
 
 import { openSessionReview } from "../openSessionReview";
-import { useReportWording, type ReportWording } from "../useReportWording";
+import { useReportFormatters, type ReportFormatters } from "../useReportFormatters";
 import { formatSessionHours } from "./statement";
 
 function describeResult(
-  { t, formatAmount }: ReportWording,
+  { t, formatAmount }: ReportFormatters,
   { state, totals }: SessionSummary,
 ): { label: string; tone: Tone } {
   if (state === "open") return { label: t("result.onDuty"), tone: "accent" };
@@ -26,11 +26,11 @@ function describeResult(
 }
 
 export function StatementRow({ session }: { session: SessionSummary }): ReactElement {
-  const wording = useReportWording();
-  const { t, formatDay, formatMoney, formatAmount } = wording;
+  const formatters = useReportFormatters();
+  const { t, formatDay, formatMoney, formatAmount } = formatters;
   const { expected, excused } = session.totals;
   const status = joinDetails(
-    formatSessionHours(wording, session),
+    formatSessionHours(formatters, session),
     t(`common:sessionStates.${session.state}`),
   );
   const amounts = joinDetails(
@@ -42,7 +42,7 @@ export function StatementRow({ session }: { session: SessionSummary }): ReactEle
     <BadgeRow
       title={formatDay(session.openedAt)}
       subtitle={`${status}\n${amounts}`}
-      badge={<Badge {...describeResult(wording, session)} />}
+      badge={<Badge {...describeResult(formatters, session)} />}
       onPress={() => openSessionReview(session.id)}
       testID="statement-session"
     />

@@ -3,14 +3,14 @@ import { View } from "react-native";
 
 import { Notice, SectionHeading, StatTile } from "@/components/ui";
 
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { describeUnclosedSessions, type Statement } from "./statement";
 
 export function StatementTotals({ statement }: { statement: Statement }): ReactElement {
-  const wording = useReportWording();
-  const { t, currencyLabel, formatAmount, formatPercent, formatQuantity } = wording;
+  const formatters = useReportFormatters();
+  const { t, currencyLabel, formatAmount, formatPercent, formatQuantity } = formatters;
   const { totals } = statement;
-  const unclosedMessage = describeUnclosedSessions(wording, statement);
+  const unclosedMessage = describeUnclosedSessions(formatters, statement);
 
   return (
     <>

@@ -2,7 +2,7 @@ import { formatShortSeal, sumBy, type SessionSummary } from "@fournil/domain";
 
 import { html, type SafeHtml } from "@/services/print";
 
-import type { ReportWording } from "../useReportWording";
+import type { ReportFormatters } from "../useReportFormatters";
 import { describeUnclosedSessions, formatSessionHours, type Statement } from "./statement";
 
 const STYLE = html`<style>
@@ -17,8 +17,8 @@ const STYLE = html`<style>
   }
 </style>`;
 
-function renderSessionRow(wording: ReportWording, session: SessionSummary): SafeHtml {
-  const { t, formatDay, formatAmount } = wording;
+function renderSessionRow(formatters: ReportFormatters, session: SessionSummary): SafeHtml {
+  const { t, formatDay, formatAmount } = formatters;
   const { state, totals, seal } = session;
   // An open session has no shortfall or surplus yet.
   const formatResult = (amount: number): string =>
@@ -26,7 +26,7 @@ function renderSessionRow(wording: ReportWording, session: SessionSummary): Safe
 
   return html`<tr>
     <td>${formatDay(session.openedAt)}</td>
-    <td>${formatSessionHours(wording, session)}</td>
+    <td>${formatSessionHours(formatters, session)}</td>
     <td>
       ${t(`common:sessionStates.${state}`)}
       ${seal && html`<small class="muted">${formatShortSeal(seal)}</small>`}
@@ -39,8 +39,11 @@ function renderSessionRow(wording: ReportWording, session: SessionSummary): Safe
   </tr>`;
 }
 
-function renderSessionTable(wording: ReportWording, { sessions, totals }: Statement): SafeHtml {
-  const { t, formatAmount, currencyLabel } = wording;
+function renderSessionTable(
+  formatters: ReportFormatters,
+  { sessions, totals }: Statement,
+): SafeHtml {
+  const { t, formatAmount, currencyLabel } = formatters;
   return html`<h2>${t("statement.sessionCount", { count: sessions.length })} (${currencyLabel})</h2>
     <table class="sessions">
       <thead>
@@ -56,7 +59,7 @@ function renderSessionTable(wording: ReportWording, { sessions, totals }: Statem
         </tr>
       </thead>
       <tbody>
-        ${sessions.map((session) => renderSessionRow(wording, session))}
+        ${sessions.map((session) => renderSessionRow(formatters, session))}
       </tbody>
       <tfoot>
         <tr class="total">
@@ -80,10 +83,10 @@ function renderSummaryRow(label: string, value: string, className = ""): SafeHtm
   </tr>`;
 }
 
-export function renderStatement(wording: ReportWording, statement: Statement): SafeHtml {
-  const { t, formatMoney, formatPercent } = wording;
+export function renderStatement(formatters: ReportFormatters, statement: Statement): SafeHtml {
+  const { t, formatMoney, formatPercent } = formatters;
   const { totals } = statement;
-  return html`${STYLE} ${renderSessionTable(wording, statement)}
+  return html`${STYLE} ${renderSessionTable(formatters, statement)}
     <section class="summary">
       <h2>${t("statement.summary")}</h2>
       <table>
@@ -93,7 +96,9 @@ export function renderStatement(wording: ReportWording, statement: Statement): S
         ${renderSummaryRow(t("statement.surpluses"), formatMoney(totals.surplus))}
         ${renderSummaryRow(t("statement.shortfallRate"), formatPercent(totals.shortfallRate))}
       </table>
-      <p class="muted">${t("statement.method")} ${describeUnclosedSessions(wording, statement)}</p>
+      <p class="muted">
+        ${t("statement.method")} ${describeUnclosedSessions(formatters, statement)}
+      </p>
       <div class="signatures">
         <p>${t("common:roles.seller")}</p>
         <p>${t("common:roles.admin")}</p>

@@ -1,12 +1,12 @@
 import type { RouteResponse, SessionSummary } from "@fournil/domain";
 
-import type { ReportWording } from "../useReportWording";
+import type { ReportFormatters } from "../useReportFormatters";
 
 export type Statement = RouteResponse<"getStatement">;
 
 /** Says that the figures can still change, or null once every session is closed. */
 export function describeUnclosedSessions(
-  { t }: ReportWording,
+  { t }: ReportFormatters,
   { sessions }: Statement,
 ): string | null {
   const count = sessions.filter(({ state }) => state !== "closed").length;
@@ -14,7 +14,7 @@ export function describeUnclosedSessions(
 }
 
 export function formatSessionHours(
-  { t, formatTime }: ReportWording,
+  { t, formatTime }: ReportFormatters,
   { openedAt, cutOffAt }: SessionSummary,
 ): string {
   const from = formatTime(openedAt);

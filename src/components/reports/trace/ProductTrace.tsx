@@ -9,7 +9,7 @@ import { joinDetails } from "@/utils/joinDetails";
 
 import { PeriodFilter } from "../filters/PeriodFilter";
 import type { PeriodSelection } from "../filters/usePeriod";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { TraceEntryRow } from "./TraceEntryRow";
 import { TraceLosses } from "./TraceLosses";
 import { TraceReconciliation } from "./TraceReconciliation";
@@ -25,7 +25,7 @@ function renderEntry({ item }: ListRenderItemInfo<TraceEntry>): ReactElement {
 }
 
 export function ProductTrace({ product, selection, back }: ProductTraceProps): ReactElement {
-  const { t, formatMoney } = useReportWording();
+  const { t, formatMoney } = useReportFormatters();
   const query = { productId: product.id, ...selection.range };
   const summaryQuery = useTraceSummary(query);
   const entriesQuery = useTraceEntries(query);

@@ -6,7 +6,7 @@ import { joinDetails } from "@/utils/joinDetails";
 
 import { openSessionReview } from "../openSessionReview";
 import { RowFigure } from "../RowFigure";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { describeEntry, formatChange } from "./describeEntry";
 
 export const TraceEntryRow = memo(function TraceEntryRow({
@@ -14,13 +14,13 @@ export const TraceEntryRow = memo(function TraceEntryRow({
 }: {
   entry: TraceEntry;
 }): ReactElement {
-  const wording = useReportWording();
-  const { icon, tone, title, actors, explanation, alert } = describeEntry(wording, entry);
+  const formatters = useReportFormatters();
+  const { icon, tone, title, actors, explanation, alert } = describeEntry(formatters, entry);
   const { sessionId, change } = entry;
 
   const subtitle = (
     <>
-      {joinDetails(wording.formatDayAndTime(entry.occurredAt, "date"), actors)}
+      {joinDetails(formatters.formatDayAndTime(entry.occurredAt, "date"), actors)}
       {explanation ? `\n${explanation}` : null}
       {alert && (
         <Text variant="caption" weight="semibold" tone={alert.tone}>
@@ -39,8 +39,8 @@ export const TraceEntryRow = memo(function TraceEntryRow({
       strikethrough={entry.kind === "movement" && entry.reversal !== null}
       right={
         <RowFigure
-          value={wording.formatQuantity(entry.balance)}
-          caption={change === 0 ? undefined : formatChange(wording, change)}
+          value={formatters.formatQuantity(entry.balance)}
+          caption={change === 0 ? undefined : formatChange(formatters, change)}
         />
       }
       chevron={false}

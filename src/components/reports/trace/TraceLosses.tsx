@@ -5,12 +5,12 @@ import { ListRow, Notice, RowGroup, SectionHeading } from "@/components/ui";
 import { joinDetails } from "@/utils/joinDetails";
 
 import { openSessionReview } from "../openSessionReview";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { describeDispute } from "./describeEntry";
 
 export function TraceLosses({ summary }: { summary: TraceSummary }): ReactElement {
-  const wording = useReportWording();
-  const { t, formatDayAndTime, formatQuantity } = wording;
+  const formatters = useReportFormatters();
+  const { t, formatDayAndTime, formatQuantity } = formatters;
   const { lossCount, largestLosses } = summary;
   if (lossCount === 0) return <Notice tone="good">{t("trace.noLosses")}</Notice>;
 
@@ -30,7 +30,7 @@ export function TraceLosses({ summary }: { summary: TraceSummary }): ReactElemen
       />
       <RowGroup testID="trace-losses">
         {largestLosses.map((loss) => {
-          const { title, icon, tone, actors } = describeDispute(wording, loss);
+          const { title, icon, tone, actors } = describeDispute(formatters, loss);
           return (
             <ListRow
               key={loss.id}

@@ -7,11 +7,11 @@ import { useProducts } from "@/hooks/api";
 import { joinDetails } from "@/utils/joinDetails";
 
 import { NoProductsState } from "../NoProductsState";
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import type { ProductSelection } from "./TraceSplitView";
 
 export function TraceProductList({ selectedId, onSelect }: ProductSelection): ReactElement {
-  const { t, formatMoney } = useReportWording();
+  const { t, formatMoney } = useReportFormatters();
   const { products, query } = useProducts();
   const [searchText, setSearchText] = useState("");
   const matchesSearch = createSearchMatcher(searchText);

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 
 import { Card, Divider, KeyValueRow, type TextTone } from "@/components/ui";
 
-import { useReportWording } from "../useReportWording";
+import { useReportFormatters } from "../useReportFormatters";
 import { formatChange } from "./describeEntry";
 
 type TermName = (typeof TRACE_TERMS)[number]["name"];
@@ -12,8 +12,8 @@ const ALWAYS_SHOWN_TERMS: TermName[] = ["received", "returned", "sold"];
 const TERM_TONES: Partial<Record<TermName, TextTone>> = { lost: "danger", disputed: "warning" };
 
 export function TraceReconciliation({ summary }: { summary: TraceSummary }): ReactElement {
-  const wording = useReportWording();
-  const { t, formatQuantity, formatMoney } = wording;
+  const formatters = useReportFormatters();
+  const { t, formatQuantity, formatMoney } = formatters;
   const terms = TRACE_TERMS.filter(
     ({ name }) => summary[name] !== 0 || ALWAYS_SHOWN_TERMS.includes(name),
   );
@@ -29,7 +29,7 @@ export function TraceReconciliation({ summary }: { summary: TraceSummary }): Rea
         <KeyValueRow
           key={name}
           label={t(`trace.terms.${name}`, { soldValue: formatMoney(summary.soldValue) })}
-          value={formatChange(wording, sign * summary[name])}
+          value={formatChange(formatters, sign * summary[name])}
           tone={TERM_TONES[name]}
         />
       ))}

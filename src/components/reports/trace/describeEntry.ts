@@ -12,7 +12,7 @@ import Undo2 from "lucide-react-native/icons/undo-2";
 import type { IconComponent, Tone } from "@/components/ui";
 import { joinDetails } from "@/utils/joinDetails";
 
-import type { ReportWording } from "../useReportWording";
+import type { ReportFormatters } from "../useReportFormatters";
 
 export interface EntryDescription {
   icon: IconComponent;
@@ -25,18 +25,21 @@ export interface EntryDescription {
 }
 
 /** "+12", "−5" or "0". */
-export function formatChange({ formatQuantity }: ReportWording, change: number): string {
+export function formatChange({ formatQuantity }: ReportFormatters, change: number): string {
   const magnitude = formatQuantity(Math.abs(change));
   if (change === 0) return magnitude;
   return change > 0 ? `+${magnitude}` : `−${magnitude}`;
 }
 
-function quoteNote({ t }: ReportWording, note: string | null | undefined): string | null {
+function quoteNote({ t }: ReportFormatters, note: string | null | undefined): string | null {
   return note ? t("trace.note", { note }) : null;
 }
 
-function describeMovement(wording: ReportWording, entry: TraceMovementEntry): EntryDescription {
-  const { t, getStaffName, formatQuantity } = wording;
+function describeMovement(
+  formatters: ReportFormatters,
+  entry: TraceMovementEntry,
+): EntryDescription {
+  const { t, getStaffName, formatQuantity } = formatters;
   const { type, reversal, reason } = entry;
   const names = { clerk: getStaffName(entry.createdBy), seller: getStaffName(entry.sellerId) };
   const tone = type === "receipt" ? "info" : "accent";
@@ -51,26 +54,26 @@ function describeMovement(wording: ReportWording, entry: TraceMovementEntry): En
     explanation: joinDetails(
       entry.isLate && t("trace.late"),
       entry.isCorrection && t("trace.correctedMovement"),
-      quoteNote(wording, entry.note),
+      quoteNote(formatters, entry.note),
       reversal && t("trace.reversed", { name: getStaffName(reversal.createdBy) }),
-      quoteNote(wording, reversal?.note),
+      quoteNote(formatters, reversal?.note),
     ),
   };
 }
 
 function describeCountChange(
-  wording: ReportWording,
+  formatters: ReportFormatters,
   { type, change }: TraceCountEntry,
 ): string | null {
   if (change === 0) return null;
-  if (type === "incoming") return wording.t("trace.firstCount");
+  if (type === "incoming") return formatters.t("trace.firstCount");
   const count = Math.abs(change);
   const key = change < 0 ? "trace.soldSince" : "trace.aboveStock";
-  return wording.t(key, { count, qty: wording.formatQuantity(count) });
+  return formatters.t(key, { count, qty: formatters.formatQuantity(count) });
 }
 
 function findCountAlert(
-  { t, formatMoney }: ReportWording,
+  { t, formatMoney }: ReportFormatters,
   { result }: TraceCountEntry,
 ): EntryDescription["alert"] {
   if (!result) return undefined;
@@ -82,8 +85,8 @@ function findCountAlert(
   };
 }
 
-function describeCount(wording: ReportWording, entry: TraceCountEntry): EntryDescription {
-  const { t, getStaffName, formatQuantity, formatMoney } = wording;
+function describeCount(formatters: ReportFormatters, entry: TraceCountEntry): EntryDescription {
+  const { t, getStaffName, formatQuantity, formatMoney } = formatters;
   const { correction, witnessId, result } = entry;
   const seller = getStaffName(entry.sellerId);
   return {
@@ -97,12 +100,12 @@ function describeCount(wording: ReportWording, entry: TraceCountEntry): EntryDes
             qty: formatQuantity(result.sold),
             amount: formatMoney(result.soldValue),
           })
-        : describeCountChange(wording, entry),
+        : describeCountChange(formatters, entry),
       entry.signedQty !== entry.qty && t("trace.signed", { qty: formatQuantity(entry.signedQty) }),
       correction && t("trace.correctedCount", { name: getStaffName(correction.createdBy) }),
-      quoteNote(wording, correction?.note),
+      quoteNote(formatters, correction?.note),
     ),
-    alert: findCountAlert(wording, entry),
+    alert: findCountAlert(formatters, entry),
   };
 }
 
@@ -111,8 +114,11 @@ function getDisputeTone({ ruling, missingQty }: TraceDispute): Tone {
   return ruling === "loss" && missingQty > 0 ? "danger" : "neutral";
 }
 
-export function describeDispute(wording: ReportWording, dispute: TraceDispute): EntryDescription {
-  const { t, getStaffName, formatQuantity } = wording;
+export function describeDispute(
+  formatters: ReportFormatters,
+  dispute: TraceDispute,
+): EntryDescription {
+  const { t, getStaffName, formatQuantity } = formatters;
   const { missingQty, incomingQty, ruling, ruledBy } = dispute;
   const count = Math.abs(missingQty);
   const names = {
@@ -133,18 +139,18 @@ export function describeDispute(wording: ReportWording, dispute: TraceDispute): 
     }),
     explanation: joinDetails(
       ruledBy && t("trace.ruledBy", { name: getStaffName(ruledBy) }),
-      quoteNote(wording, dispute.note),
+      quoteNote(formatters, dispute.note),
     ),
   };
 }
 
-export function describeEntry(wording: ReportWording, entry: TraceEntry): EntryDescription {
+export function describeEntry(formatters: ReportFormatters, entry: TraceEntry): EntryDescription {
   switch (entry.kind) {
     case "movement":
-      return describeMovement(wording, entry);
+      return describeMovement(formatters, entry);
     case "count":
-      return describeCount(wording, entry);
+      return describeCount(formatters, entry);
     case "dispute":
-      return describeDispute(wording, entry);
+      return describeDispute(formatters, entry);
   }
 }

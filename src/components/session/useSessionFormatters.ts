@@ -6,7 +6,7 @@ import { useProducts, useShop } from "@/hooks/api";
 import { useFormat, type Formatters } from "@/hooks/useFormat";
 
 /** What the functions that describe a session need, on screen and on the slip. */
-export interface SessionWording extends Formatters {
+export interface SessionFormatters extends Formatters {
   t: TFunction<["session", "common"]>;
   getStaffName: (id: string | null | undefined) => string;
   getProductName: (id: string) => string;
@@ -14,7 +14,7 @@ export interface SessionWording extends Formatters {
   formatMoneyDelta: (amount: number) => string;
 }
 
-export function useSessionWording(): SessionWording {
+export function useSessionFormatters(): SessionFormatters {
   const { t } = useTranslation(["session", "common"]);
   const formatters = useFormat();
   const { getStaffName } = useShop();

@@ -10,7 +10,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 
 import { ExplainedLineRow } from "@/components/session/ExplainedLineRow";
-import { useSessionWording } from "@/components/session/useSessionWording";
+import { useSessionFormatters } from "@/components/session/useSessionFormatters";
 import { Button, EmptyState, RowGroup, Screen, SectionHeading, StatTile } from "@/components/ui";
 import { useRecentTimeFormat } from "@/hooks/useRecentTimeFormat";
 import { startQuickCount } from "@/services/count/countNavigation";
@@ -22,14 +22,19 @@ import { QueryDeliveryChip } from "./QueryDeliveryChip";
 import { QueryDeliveryDialog, type Delivery } from "./QueryDeliveryDialog";
 import { StockStepRow } from "./StockStepRow";
 
-interface ProductStoryProps extends OpenSessionProps {
+interface ProductHistoryProps extends OpenSessionProps {
   productId: string;
 }
 
-function ProductStory({ timeline, span, pendingIds, productId }: ProductStoryProps): ReactElement {
+function ProductHistory({
+  timeline,
+  span,
+  pendingIds,
+  productId,
+}: ProductHistoryProps): ReactElement {
   const { t } = useTranslation(["seller", "session"]);
-  const wording = useSessionWording();
-  const { formatMoney, formatQuantity } = wording;
+  const formatters = useSessionFormatters();
+  const { formatMoney, formatQuantity } = formatters;
   const formatRecentTime = useRecentTimeFormat();
   const [queriedDelivery, setQueriedDelivery] = useState<Delivery | null>(null);
   const session = useMemo(() => buildSessionView(timeline, span), [span, timeline]);
@@ -37,12 +42,12 @@ function ProductStory({ timeline, span, pendingIds, productId }: ProductStoryPro
     () => explainSessionLines(session).find(({ line }) => line.productId === productId),
     [productId, session],
   );
-  const productName = timeline.productsById.get(productId)?.name ?? t("story.title");
+  const productName = timeline.productsById.get(productId)?.name ?? t("history.title");
 
   if (!explainedLine) {
     return (
       <Screen title={productName} back>
-        <EmptyState title={t("story.notHeld")} description={t("stock.emptyHint")} />
+        <EmptyState title={t("history.notHeld")} description={t("stock.emptyHint")} />
       </Screen>
     );
   }
@@ -78,41 +83,41 @@ function ProductStory({ timeline, span, pendingIds, productId }: ProductStoryPro
   return (
     <Screen
       title={productName}
-      subtitle={t("story.subtitle", { price: formatMoney(line.unitPrice) })}
+      subtitle={t("history.subtitle", { price: formatMoney(line.unitPrice) })}
       back
       footer={
         canCount && (
           <Button
-            label={t("story.count")}
+            label={t("history.count")}
             icon={ListChecks}
             onPress={() => startQuickCount([productId])}
           />
         )
       }
-      testID="product-story"
+      testID="product-history"
     >
       <View className="flex-row gap-2">
         <StatTile
-          label={t("story.stock")}
+          label={t("history.stock")}
           value={formatQuantity(line.stock)}
-          caption={t("story.countedAt", { time: formatRecentTime(line.countedAt) })}
+          caption={t("history.countedAt", { time: formatRecentTime(line.countedAt) })}
           tone="accent"
-          testID="story-stock"
+          testID="history-stock"
         />
         <StatTile
           label={t("session:result.soldSoFar")}
           value={formatQuantity(line.sold)}
           caption={formatMoney(line.expected)}
-          testID="story-sold"
+          testID="history-sold"
         />
       </View>
       {canCount && <PriceChangeNotice timeline={timeline} lines={[line]} />}
-      <SectionHeading title={t("story.heading")} detail={t("story.balance")} />
+      <SectionHeading title={t("history.heading")} detail={t("history.balance")} />
       <RowGroup>{span.stepsByProduct.get(productId)?.map(renderStep)}</RowGroup>
       <DeliveryQueryList session={session} pendingIds={pendingIds} productId={productId} />
       <SectionHeading title={t("session:result.expectedSoFar")} />
       <RowGroup>
-        <ExplainedLineRow {...explainedLine} wording={wording} />
+        <ExplainedLineRow {...explainedLine} formatters={formatters} />
       </RowGroup>
       {queriedDelivery && (
         <QueryDeliveryDialog
@@ -126,11 +131,11 @@ function ProductStory({ timeline, span, pendingIds, productId }: ProductStoryPro
 }
 
 /** Everything that happened to one product in the open session, with a running balance. */
-export function ProductStoryScreen({ productId }: { productId: string }): ReactElement {
+export function ProductHistoryScreen({ productId }: { productId: string }): ReactElement {
   const { t } = useTranslation("seller");
   return (
-    <OpenSessionGate title={t("story.title")} back>
-      {(openSession) => <ProductStory {...openSession} productId={productId} />}
+    <OpenSessionGate title={t("history.title")} back>
+      {(openSession) => <ProductHistory {...openSession} productId={productId} />}
     </OpenSessionGate>
   );
 }
