@@ -73,7 +73,7 @@ export const seller: Translation<typeof english> = {
       all: "Tout",
       inStock: "En stock",
       soldOut: "Épuisé",
-      justDelivered: "Arrivages",
+      justDelivered: "Livré",
     },
     empty: {
       all: "Vous n’avez encore rien",

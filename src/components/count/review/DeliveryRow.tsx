@@ -2,7 +2,7 @@ import type { WaitingDelivery } from "@fournil/domain";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import { Chip, ListRow, Text } from "@/components/ui";
+import { Chip, ListRow, Text, useIsCompactLayout } from "@/components/ui";
 import { useFormat } from "@/hooks/useFormat";
 
 interface DeliveryRowProps {
@@ -15,6 +15,7 @@ interface DeliveryRowProps {
 export function DeliveryRow({ delivery, claimedQty, onQuery }: DeliveryRowProps): ReactElement {
   const { t } = useTranslation("count");
   const { formatMoney, formatQuantity, formatTime } = useFormat();
+  const isCompact = useIsCompactLayout();
   const { product, qty, bookedQty, batch } = delivery;
   const detail =
     claimedQty === undefined
@@ -24,6 +25,14 @@ export function DeliveryRow({ delivery, claimedQty, onQuery }: DeliveryRowProps)
           bookedQty: formatQuantity(bookedQty),
         });
 
+  const queryChip = (
+    <Chip
+      label={t("review.query")}
+      accessibilityLabel={t("review.queryOf", { product: product.name })}
+      onPress={onQuery}
+    />
+  );
+
   return (
     <ListRow
       title={product.name}
@@ -32,13 +41,10 @@ export function DeliveryRow({ delivery, claimedQty, onQuery }: DeliveryRowProps)
       right={
         <>
           <Text variant="heading" tone="info" tabular>{`+${formatQuantity(qty)}`}</Text>
-          <Chip
-            label={t("review.query")}
-            accessibilityLabel={t("review.queryOf", { product: product.name })}
-            onPress={onQuery}
-          />
+          {!isCompact && queryChip}
         </>
       }
+      below={isCompact && queryChip}
       testID="review-delivery"
     />
   );

@@ -3,7 +3,7 @@ import { memo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 
-import { Icon, Text } from "@/components/ui";
+import { Icon, Text, useIsCompactLayout } from "@/components/ui";
 import { useDraftValue } from "@/hooks/count/useDraftValue";
 import { formatExpression, isOperator } from "@/services/count/expression";
 import { isOnLastLine, type Sheet } from "@/services/count/sheet";
@@ -55,6 +55,7 @@ function Key({ name, label, onPress, children }: KeyProps): ReactElement {
 
 function NextKey({ sheet, commands, finishLabel }: KeypadProps): ReactElement {
   const { t } = useTranslation();
+  const textVariant = useIsCompactLayout() ? "label" : "body";
   const isLast = useDraftValue(sheet.draft, () => isOnLastLine(sheet));
   return (
     <SheetButton
@@ -62,7 +63,13 @@ function NextKey({ sheet, commands, finishLabel }: KeypadProps): ReactElement {
       className="flex-1 items-center justify-center rounded-card bg-accent active:bg-accent-dark"
       testID="count-key-next"
     >
-      <Text weight="semibold" tone="inverse" numberOfLines={1} adjustsFontSizeToFit>
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        tone="inverse"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {isLast ? finishLabel : t("next")}
       </Text>
     </SheetButton>

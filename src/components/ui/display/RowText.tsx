@@ -12,7 +12,7 @@ export interface RowTextProps {
   strikethrough?: boolean;
   /** Line limit of both the title and the subtitle. Use 1 in rows of fixed height. */
   numberOfLines?: number;
-  /** A badge below the subtitle. */
+  /** A badge or a chip below the subtitle. */
   below?: ReactNode;
 }
 
