@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import { expectAccessible } from "./support/accessibility";
 import { openTab, pressButton, submitPin } from "./support/controls";
-import { expect, signIn, test } from "./support/fixtures";
+import { expect, test } from "./support/fixtures";
 
 function getUserRow(page: Page, name: string) {
   return page.getByTestId("user-list").getByRole("button", { name });
