@@ -1,6 +1,9 @@
 import { cp, readFile, rm } from "node:fs/promises";
 import { build } from "esbuild";
 
+// The domain is TypeScript source. The others are hundreds of small modules, slow to load apart.
+const BUNDLED_PACKAGES = ["@fournil/domain", "drizzle-orm", "fastify-type-provider-zod", "zod"];
+
 const { dependencies } = JSON.parse(await readFile("package.json", "utf8"));
 
 await build({
@@ -11,8 +14,7 @@ await build({
   platform: "node",
   target: "node20",
   format: "esm",
-  // The domain package is TypeScript source, so it is the one dependency that gets bundled.
-  external: Object.keys(dependencies).filter((name) => name !== "@fournil/domain"),
+  external: Object.keys(dependencies).filter((name) => !BUNDLED_PACKAGES.includes(name)),
 });
 await rm("../dist/migrations", { recursive: true, force: true });
 await cp("migrations", "../dist/migrations", { recursive: true });

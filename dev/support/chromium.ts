@@ -4,6 +4,18 @@ import type { LaunchOptions } from "@playwright/test";
 
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
+const DISABLED_FEATURES = [
+  // These start one more renderer for each page, which costs a third of its CPU time.
+  "WebUIOmniboxPopup",
+  "WebUIOmniboxAimPopup",
+  // Chromium reads only the last --disable-features, so these repeat Playwright's own.
+  "DestroyProfileOnBrowserClose",
+  "HttpsFirstBalancedModeAutoEnable",
+  "HttpsUpgrades",
+  "MediaRouter",
+  "PaintHolding",
+];
+
 /** Unlike localhost, this name is not a secure context, just as a shop's LAN address is not. */
 export const SHOP_HOSTNAME = "shop.test";
 
@@ -23,6 +35,7 @@ export function getLaunchOptions(): LaunchOptions {
     executablePath: findChromium(),
     args: [
       "--disable-quic",
+      `--disable-features=${DISABLED_FEATURES.join(",")}`,
       `--host-resolver-rules=MAP ${SHOP_HOSTNAME} 127.0.0.1, MAP * ~NOTFOUND, EXCLUDE 127.0.0.1`,
     ],
   };

@@ -1,10 +1,10 @@
 import "./pluralRules";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { getLocales } from "expo-localization";
 import { createInstance } from "i18next";
 import { initReactI18next, useTranslation } from "react-i18next";
 
+import { listDeviceLanguageCodes } from "./deviceLanguages";
 import { en } from "./en";
 import { fr } from "./fr";
 import { DEFAULT_LANGUAGE, isLanguage, type Language } from "./language";
@@ -15,8 +15,7 @@ const LANGUAGE_STORAGE_KEY = "fournil.language";
 export const i18n = createInstance();
 
 function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
-  return languageCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
+  return listDeviceLanguageCodes().find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 
 /**

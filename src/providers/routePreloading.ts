@@ -1,16 +1,25 @@
+import { DEFAULT_CURRENCY, DEFAULT_TIME_ZONE, formatMoney, getShopTime } from "@fournil/domain";
 import { usePathname, type ExpoRoot } from "expo-router";
 import { createContext, useContext, useEffect, type ComponentProps } from "react";
+
+import { getLanguage } from "@/locales";
 
 export type Routes = ComponentProps<typeof ExpoRoot>["context"];
 
 export const RoutesContext = createContext<Routes | null>(null);
 
 const FIRST_ROUTE_PATTERN = /^\.\/(_layout|index|\(auth\)\/sign-in)\./;
-const PRELOAD_DELAY_MS = 200;
+const PRELOAD_DELAY_MS = 500;
 const PRELOAD_RETRY_DELAY_MS = 5_000;
 
 async function loadRoutes(routes: Routes, keys: string[]): Promise<void> {
   await Promise.all(keys.map((key) => routes(key)));
+}
+
+/** A browser loads Intl's data on first use, which would otherwise delay the home screen. */
+function loadLocaleData(): void {
+  formatMoney(0, DEFAULT_CURRENCY, getLanguage());
+  getShopTime(0, DEFAULT_TIME_ZONE);
 }
 
 /** Fetches the first screen's routes in parallel. The router would fetch them one by one. */
@@ -30,6 +39,7 @@ export function RoutePreloader(): null {
   useEffect(() => {
     if (process.env.EXPO_OS !== "web" || !routes || isRedirecting) return;
     const preloadRoutes = (): void => {
+      loadLocaleData();
       loadRoutes(routes, routes.keys()).catch(() => {
         timer = setTimeout(preloadRoutes, PRELOAD_RETRY_DELAY_MS);
       });

@@ -5,7 +5,7 @@ import type { FastifyInstance } from "fastify";
 const HASHED_FILE_PATTERN = /^(_expo|assets)\//;
 
 export async function registerWebApp(app: FastifyInstance, webDirectory: string): Promise<void> {
-  await app.register(fastifyStatic, { root: webDirectory, serve: false });
+  await app.register(fastifyStatic, { root: webDirectory, serve: false, preCompressed: true });
   const options = { config: { roles: "public" }, schema: { hide: true } } as const;
 
   app.get("/", options, (_request, reply) => reply.redirect("/app/"));
