@@ -66,6 +66,24 @@ test("a change of service in an outage is signed later and booked when it happen
   });
 });
 
+test("a second tab gets the unsigned change of service", async ({
+  server,
+  shop,
+  staff,
+  openPhone,
+}) => {
+  await shop.openSession(staff.aicha, { Baguette: 20 });
+  const page = await openPhone(staff.aicha);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto("/app/");
+  await expectOnDuty(secondTab, staff.aicha);
+  await stopServer(server, page);
+
+  await changeServiceOffline(page);
+
+  await expect(secondTab.getByTestId("draft-takings-total")).toHaveText("900");
+});
+
 test("a witness signs after an outage for an outgoing seller who has left", async ({
   server,
   shop,

@@ -5,6 +5,8 @@ import { createJSONStorage, persist } from "zustand/middleware";
 
 import { STORAGE_FORMAT_VERSION } from "@/utils/storageKey";
 
+import { syncAcrossTabs } from "./syncAcrossTabs";
+
 export type SessionEnding = "handover" | "closing";
 
 /** A count that no longer changes. Every attempt to send it uses the same `id`. */
@@ -65,6 +67,7 @@ export const useServiceChangeStore = create<ServiceChangeState>()(
     merge: (stored, initial) => ({ ...initial, ...(stored as object), isHydrated: true }),
   }),
 );
+syncAcrossTabs(useServiceChangeStore);
 
 export function findServiceChange(periodKey: string): ServiceChange | undefined {
   return useServiceChangeStore.getState().changes.find((change) => change.periodKey === periodKey);
