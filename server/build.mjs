@@ -1,8 +1,8 @@
 import { cp, readFile, rm } from "node:fs/promises";
 import { build } from "esbuild";
 
-// The domain is TypeScript source. The others are hundreds of small modules, slow to load apart.
-const BUNDLED_PACKAGES = ["@fournil/domain", "drizzle-orm", "fastify-type-provider-zod", "zod"];
+// The domain is TypeScript source. Drizzle is hundreds of small modules, slow to load apart.
+const BUNDLED_PACKAGES = ["@fournil/domain", "drizzle-orm"];
 
 const { dependencies } = JSON.parse(await readFile("package.json", "utf8"));
 
