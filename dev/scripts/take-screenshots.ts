@@ -1,5 +1,5 @@
 import { addDays, DEFAULT_TIME_ZONE, getInstant, getShopTime } from "@fournil/domain";
-import { chromium, type BrowserContextOptions, type Page } from "@playwright/test";
+import { chromium, expect, type BrowserContextOptions, type Page } from "@playwright/test";
 import { startDemoServer } from "../demo/demo-server";
 import { LOGINS } from "../demo/logins";
 import { getLaunchOptions } from "../support/chromium";
@@ -7,6 +7,7 @@ import { signIn } from "../support/sign-in";
 
 const OUTPUT_DIRECTORY = "docs/screenshots";
 const SETTLE_DELAY_MS = 900;
+const TOAST_TIMEOUT_MS = 10_000;
 const PHONE_VIEWPORT = { width: 390, height: 800 };
 
 type OpenApp = (
@@ -73,9 +74,12 @@ async function captureSeller(openApp: OpenApp): Promise<void> {
   await saveScreenshot(page, "seller-product");
   await pressButton(page, "Back");
   await pressButton(page, "Record takings");
-  await page.getByRole("textbox", { name: "Amount" }).fill("61500");
+  await page.getByRole("textbox", { name: "Amount" }).fill("72950");
   await saveScreenshot(page, "seller-takings");
   await pressButton(page, "Save takings");
+  const toast = page.getByText(/recorded$/);
+  await toast.waitFor();
+  await expect(toast).not.toBeInViewport({ timeout: TOAST_TIMEOUT_MS });
 
   await pressButton(page, "Hand over");
   await pressKeys(page, "4 times 3 0 plus 7 next 9 next 2 next");

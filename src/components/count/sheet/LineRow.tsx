@@ -15,7 +15,7 @@ import { LineValue } from "./LineValue";
 import { SheetButton } from "./SheetButton";
 
 /** The width that "Sold one" leaves for the figure on its right, at 100% text size. */
-const FIGURE_WIDTHS = { short: 44, long: 88 };
+const FIGURE_WIDTHS = { short: 50, long: 92 };
 const MAX_SHORT_QTY = 999;
 const SOLD_ONE_WIDTH = 46;
 
