@@ -7,7 +7,7 @@ import { compareByOccurrence } from "./movements";
 import { buildPriceSchedule, splitByPrice, sumTiers } from "./pricing";
 import { createCountStep, createMovementStep, fillRunningFigures, isCountStep } from "./steps";
 import { computeSessionTotals } from "./totals";
-import type { Gap, Movement, SessionSpan, StockStep } from "./types";
+import type { Movement, SessionSpan, StockStep } from "./types";
 
 type SpanRecords = Omit<SessionSpan, "kind" | "stepsByProduct" | "lines" | "totals">;
 
