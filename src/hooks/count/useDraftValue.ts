@@ -7,7 +7,7 @@ export function useDraftValue<Value>(draft: SheetDraft, getValue: () => Value): 
   return useSyncExternalStore(draft.subscribe, getValue);
 }
 
-/** Like `useDraftValue`, for a value that also depends on the entry of `productId`. */
+/** Reads a value that depends on the entry of `productId`, or on the cursor being there. */
 export function useLineValue<Value>(
   draft: SheetDraft,
   productId: string,

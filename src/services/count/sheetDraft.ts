@@ -81,7 +81,10 @@ export class SheetDraft {
   moveCursor(productId: string, { isEditing = false, returnId = null }: CursorOptions = {}): void {
     this.returnId = returnId;
     this.isEditing = isEditing;
+    const previousId = this.state.cursorId;
     this.updateState({ cursorId: productId, wasLineBlank: !this.entries.has(productId) });
+    if (previousId) notifyListeners(this.listenersByProduct.get(previousId));
+    notifyListeners(this.listenersByProduct.get(productId));
   }
 
   /** Keeps the figures in memory, from which `restoreStoredCopy` writes them again. */
@@ -101,6 +104,7 @@ export class SheetDraft {
     this.isEditing = false;
     this.generation += 1;
     notifyListeners(this.listeners);
+    this.listenersByProduct.forEach(notifyListeners);
   }
 
   /** Calls `listener` when the cursor moves, and when the draft is started or cleared. */
@@ -109,25 +113,23 @@ export class SheetDraft {
     return () => this.listeners.delete(listener);
   };
 
-  /** Like `subscribe`, and also calls `listener` when the entry of `productId` changes. */
+  /** Calls `listener` when the entry of `productId` changes, or the cursor enters or leaves it. */
   subscribeToLine(productId: string, listener: Listener): () => void {
     const lineListeners = this.listenersByProduct.get(productId) ?? new Set();
     this.listenersByProduct.set(productId, lineListeners);
-    return this.addLineListener(lineListeners, listener);
+    lineListeners.add(listener);
+    return () => lineListeners.delete(listener);
   }
 
-  /** Like `subscribeToLine`, for whichever line the cursor is on. */
-  subscribeToCursorLine = (listener: Listener): (() => void) =>
-    this.addLineListener(this.cursorLineListeners, listener);
-
-  private addLineListener(lineListeners: Set<Listener>, listener: Listener): () => void {
-    lineListeners.add(listener);
+  /** Like `subscribe`, and also calls `listener` when the entry under the cursor changes. */
+  subscribeToCursorLine = (listener: Listener): (() => void) => {
+    this.cursorLineListeners.add(listener);
     const unsubscribe = this.subscribe(listener);
     return () => {
-      lineListeners.delete(listener);
+      this.cursorLineListeners.delete(listener);
       unsubscribe();
     };
-  }
+  };
 
   private updateState(changes: Partial<DraftState>): void {
     this.state = { ...this.state, ...changes };

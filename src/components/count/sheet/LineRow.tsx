@@ -3,7 +3,7 @@ import { View, type ViewStyle } from "react-native";
 
 import { joinClasses, Text } from "@/components/ui";
 import { getSelectedButtonProps } from "@/components/ui/controls/getSelectedButtonProps";
-import { useDraftValue, useLineValue } from "@/hooks/count/useDraftValue";
+import { useLineValue } from "@/hooks/count/useDraftValue";
 import { getLineQty, getMovedQty } from "@/services/count/sheet";
 import { recordSale } from "@/services/count/sheetActions";
 import { sizes } from "@/theme";
@@ -62,7 +62,7 @@ export const LineRow = memo(function LineRow({
 }: LineRowProps): ReactElement {
   const { sheet, product } = line;
   const { draft } = sheet;
-  const isActive = useDraftValue(draft, () => draft.state.cursorId === product.id);
+  const isActive = useLineValue(draft, product.id, () => draft.state.cursorId === product.id);
   const sellableQty = useLineValue(draft, product.id, () => {
     const isBeingTyped = isActive && draft.isEditing;
     const canSell = allowsSales && !isBeingTyped && getMovedQty(sheet, product.id) === 0;
