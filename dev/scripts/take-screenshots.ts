@@ -78,7 +78,7 @@ async function captureSeller(openApp: OpenApp): Promise<void> {
   await saveScreenshot(page, "seller-takings");
   await pressButton(page, "Save takings");
   const toast = page.getByText(/recorded$/);
-  await toast.waitFor();
+  await expect(toast).toBeInViewport();
   await expect(toast).not.toBeInViewport({ timeout: TOAST_TIMEOUT_MS });
 
   await pressButton(page, "Hand over");
