@@ -1,6 +1,6 @@
 import type { Command, CommandContext } from "../commands/context";
 import { applyChanges, type LedgerChanges } from "../ledger/changes";
-import { affectsStock, updateTimeline } from "../ledger/timeline";
+import { affectsStock, isReviewStep, updateTimeline } from "../ledger/timeline";
 import type { Timeline } from "../ledger/types";
 import { reconcileAssignments } from "./assignments";
 import { reconcileDisputes } from "./disputes";
@@ -22,7 +22,7 @@ export function executeCommand(
   const after = updateTimeline(before, decision.changes);
   assertFrozenSessionsUnchanged(before, after);
   assertStockCovers(decision.changes, before, after);
-  const isStockChange = affectsStock(decision.changes);
+  const isStockChange = affectsStock(decision.changes) && !isReviewStep(before, decision.changes);
   const consequences: LedgerChanges = {
     movementBatches: isStockChange ? reconcileAssignments(after, context) : [],
     disputes: isStockChange ? reconcileDisputes(after, context) : [],

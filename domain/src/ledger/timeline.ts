@@ -42,8 +42,38 @@ export function affectsStock(changes: LedgerChanges): boolean {
   );
 }
 
+/** True when `changes` only validates, reopens or closes ended sessions, which alters no figure. */
+export function isReviewStep(
+  timeline: Timeline,
+  { sessions, ...otherChanges }: LedgerChanges,
+): boolean {
+  const hasEnded = ({ id }: SessionRecord): boolean =>
+    Boolean(findSpan(timeline, id)?.session.endedAt);
+  return (
+    sessions !== undefined && sessions.every(hasEnded) && Object.keys(otherChanges).length === 0
+  );
+}
+
+function replaceSessions(timeline: Timeline, ledger: Ledger): Timeline {
+  const getCurrent = (session: SessionRecord): SessionRecord =>
+    ledger.sessions.find(({ id }) => id === session.id) ?? session;
+  const updateGap = (gap: Gap): Gap => ({
+    ...gap,
+    previous: gap.previous && getCurrent(gap.previous),
+    next: gap.next && getCurrent(gap.next),
+  });
+  const spans = timeline.spans.map((span) => ({
+    ...span,
+    session: getCurrent(span.session),
+    gapBefore: updateGap(span.gapBefore),
+    gapAfter: span.gapAfter && updateGap(span.gapAfter),
+  }));
+  return { ...timeline, ledger, spans, gaps: timeline.gaps.map(updateGap) };
+}
+
 export function updateTimeline(timeline: Timeline, changes: LedgerChanges): Timeline {
   const ledger = applyChanges(timeline.ledger, changes);
+  if (isReviewStep(timeline, changes)) return replaceSessions(timeline, ledger);
   if (affectsStock(changes)) return buildTimeline(ledger);
   const spans = timeline.spans.map((span) => ({
     ...span,
